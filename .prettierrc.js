@@ -1,0 +1,6 @@
+export default {
+  bracketSpacing: false,
+  printWidth: 120,
+  singleQuote: true,
+  trailingComma: 'all',
+};

@@ -1,0 +1,9 @@
+/** A copy of the list with the item at `from` moved to `to`. */
+export function moveItem(list, from, to) {
+  return list.toSpliced(from, 1).toSpliced(to, 0, list[from]);
+}
+
+/** A copy of the list with the item added if it was missing, and taken out if it was there. */
+export function toggleItem(list, item) {
+  return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+}

@@ -1,0 +1,57 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useTranslation} from 'react-i18next';
+import {useTheme} from 'react-native-paper';
+import {PaidGate} from '../billing/PaidGate.js';
+import {ErrorBoundary} from '../components/ErrorBoundary.js';
+import {IconButton} from '../components/IconButton.js';
+import {StorageGate} from '../components/StorageGate.js';
+import {useIsOnboarded} from '../onboarding/useOnboarding.js';
+import {SCREENS} from './screens.js';
+
+const Stack = createStackNavigator();
+
+function BackButton({onPress}) {
+  const {t} = useTranslation();
+  return <IconButton icon="arrow-left" label={t('common.goBack')} onPress={onPress} />;
+}
+
+function renderBackButton({canGoBack, onPress}) {
+  return canGoBack ? <BackButton onPress={onPress} /> : null;
+}
+
+function guardScreen({route, children}) {
+  const {needs = [], paid} = SCREENS.find((screen) => screen.name === route.name);
+  return (
+    <ErrorBoundary>
+      <StorageGate kinds={needs}>{paid ? <PaidGate>{children}</PaidGate> : children}</StorageGate>
+    </ErrorBoundary>
+  );
+}
+
+export function Navigation() {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const isOnboarded = useIsOnboarded();
+
+  return (
+    <NavigationContainer theme={theme.navigation}>
+      <Stack.Navigator
+        initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
+        screenLayout={guardScreen}
+        screenOptions={{
+          cardStyle: {flex: 1},
+          headerMode: 'screen',
+          headerLeft: renderBackButton,
+          headerShadowVisible: false,
+          headerTitleAlign: 'left',
+          headerTitleStyle: theme.type.title,
+        }}
+      >
+        {SCREENS.map(({name, title, load, options}) => (
+          <Stack.Screen key={name} name={name} getComponent={load} options={{title: t(title), ...options}} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,51 @@
+import {createContext, useCallback, useContext, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Snackbar} from 'react-native-paper';
+import {TOUCH_TARGET} from './Touchable.js';
+
+const SHOWN_MS = 3000;
+// Long enough to survive a short interruption.
+const UNDO_MS = 10_000;
+
+const SnackbarContext = createContext(null);
+
+/** `showSnackbar(text, {onUndo?})` tells her what just happened. */
+export function useSnackbar() {
+  return useContext(SnackbarContext);
+}
+
+export function SnackbarProvider({children}) {
+  const {t} = useTranslation();
+  const [message, setMessage] = useState(null);
+
+  // The number is the Snackbar's key, so that each message gets its full time.
+  const showSnackbar = useCallback((text, {onUndo} = {}) => {
+    setMessage((last) => ({number: (last?.number ?? 0) + 1, text, onUndo}));
+  }, []);
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      {message && (
+        <Snackbar
+          key={message.number}
+          visible
+          duration={message.onUndo ? UNDO_MS : SHOWN_MS}
+          onDismiss={() => setMessage(null)}
+          action={
+            message.onUndo && {label: t('common.undo'), onPress: () => message.onUndo(), contentStyle: styles.undo}
+          }
+          wrapperStyle={styles.aboveButtons}
+        >
+          {message.text}
+        </Snackbar>
+      )}
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveButtons: {bottom: 72},
+  undo: {minHeight: TOUCH_TARGET},
+});

@@ -1,0 +1,20 @@
+import {useRecord, useSelection} from '../storage/useStores.js';
+
+// After Z comes AA, so a longer letter is a later one.
+function inReportOrder(slotsById) {
+  return Object.values(slotsById).sort((a, b) => a.letter.length - b.letter.length || (a.letter < b.letter ? -1 : 1));
+}
+
+/** Undefined once the slot has been deleted. */
+export function useSlot(slotId) {
+  return useRecord('slots', slotId);
+}
+
+export function useSlots() {
+  return useSelection('slots', inReportOrder);
+}
+
+/** For a list whose cards each follow their own slot, so that an edit redraws one of them. */
+export function useSlotIds() {
+  return useSelection('slots', (slotsById) => inReportOrder(slotsById).map((slot) => slot.id));
+}

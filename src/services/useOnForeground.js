@@ -1,0 +1,14 @@
+import {useEffect} from 'react';
+import {AppState} from 'react-native';
+
+/** Calls back each time that she returns to the app. */
+export function useOnForeground(callback) {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        callback();
+      }
+    });
+    return () => subscription.remove();
+  }, [callback]);
+}

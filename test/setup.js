@@ -1,0 +1,21 @@
+import {configure} from '@testing-library/react-native';
+import fc from 'fast-check';
+import {View} from 'react-native';
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// Hermes lacks these, and compiling to bytecode doesn't notice, so a use has to fail here.
+delete global.TextDecoder;
+delete global.structuredClone;
+delete Array.prototype.toSorted;
+
+// A popup menu opens only once it has measured its trigger.
+View.prototype.measure = (report) => report(0, 0, 100, 40, 0, 0);
+
+fc.configureGlobal({seed: 20270107});
+configure({asyncUtilTimeout: 10_000});
+
+// The libraries give these two warnings about themselves in every screen test.
+const LIBRARY_NOISE = /InteractionManager has been deprecated|Dependencies should only be used on the web/;
+const warn = console.warn;
+console.warn = (message, ...rest) => LIBRARY_NOISE.test(message) || warn(message, ...rest);
