@@ -1,0 +1,28 @@
+import {useState} from 'react';
+import {MINUTE_MS} from '../../common/time.js';
+import {useServices} from '../services/useServices.js';
+import {useStores} from '../storage/useStores.js';
+import {buyPlan, restorePurchase} from './subscription.js';
+import {withTimeout} from './withTimeout.js';
+
+// She may be typing a password into the store's own sheet. An answer that comes later than this is still kept.
+export const CHECKOUT_TIMEOUT_MS = MINUTE_MS;
+
+/** `action` is what she last tried, 'buy' or 'restore', and `outcome` is how it ended, or 'waiting'. */
+export function useCheckout() {
+  const {billing} = useServices();
+  const {entitlement} = useStores();
+  const [attempt, setAttempt] = useState({action: null, outcome: null});
+
+  async function follow(action, work) {
+    setAttempt({action, outcome: 'waiting'});
+    const outcome = await withTimeout(work, CHECKOUT_TIMEOUT_MS, 'timedOut').catch(() => 'failed');
+    setAttempt({action, outcome});
+  }
+
+  return {
+    ...attempt,
+    buy: (plan) => follow('buy', buyPlan(billing, entitlement, plan.id)),
+    restore: () => follow('restore', restorePurchase(billing, entitlement)),
+  };
+}

@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useEntitlementRefresh} from '../billing/useAccess.js';
+import {EmptyState} from '../components/EmptyState.js';
+import {Screen} from '../components/Screen.js';
+import {Text} from '../components/Text.js';
+import {HomeHeader} from './HomeHeader.js';
+import {TileGrid} from './TileGrid.js';
+import {useTiles} from './useTiles.js';
+
+export function HomeScreen({navigation}) {
+  const {t} = useTranslation();
+  const shownTiles = useTiles().tiles.filter((tile) => tile.visible);
+  // Home stays mounted under every tool, so this covers the whole app.
+  useEntitlementRefresh();
+
+  return (
+    <Screen header={<HomeHeader />}>
+      {shownTiles.length > 0 ? (
+        <TileGrid tiles={shownTiles} />
+      ) : (
+        <EmptyState
+          icon="eye-off-outline"
+          text={t('home.allHidden')}
+          action={{label: t('home.chooseTools'), onPress: () => navigation.navigate('EditHome')}}
+        />
+      )}
+      <Text variant="small" tone="muted" align="center" style={styles.reminder}>
+        {t('home.reminder')}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  reminder: {marginTop: 'auto'},
+});

@@ -1,0 +1,15 @@
+import {Screen} from '../components/Screen.js';
+import {AboutSection} from './AboutSection.js';
+import {ProfileSection} from './ProfileSection.js';
+import {UnitsSection} from './UnitsSection.js';
+
+/** Each section reads and saves its own settings, so a tool adds its own with one line here. */
+export function SettingsScreen() {
+  return (
+    <Screen>
+      <ProfileSection />
+      <UnitsSection />
+      <AboutSection />
+    </Screen>
+  );
+}
