@@ -1,0 +1,34 @@
+import {toFieldText} from '../../../common/typedNumber.js';
+import {weightEntry} from '../../../common/weight.js';
+import {bagEntry, EMPTY_INFUSION} from '../../calculators/infusionEntry.js';
+
+/** A drip keeps the bag and the dosing weight that it was worked out with, whatever the sheet says later. */
+export function dripFromAnswer(id, {drugId, drugName}, {inputs, weightKg, rateMlPerH}) {
+  const {amount, amountUnit, volumeMl, dose, doseUnit} = inputs;
+  return {id, drugId, drugName, bag: {amount, amountUnit, volumeMl}, dose, doseUnit, weightKg, rateMlHr: rateMlPerH};
+}
+
+/** The fields for editing a drip, or for a new one if there is none. */
+export function dripForm(drip, slot, weightUnit) {
+  const weight = weightEntry(drip?.weightKg ?? slot.weightKg, weightUnit);
+  if (!drip) {
+    return {weight, infusion: EMPTY_INFUSION};
+  }
+  const {drugId, drugName, bag, dose, doseUnit} = drip;
+  return {
+    weight,
+    infusion: {...EMPTY_INFUSION, drugId, drugName, doseUnit, bag: bagEntry(bag), dose: toFieldText(dose)},
+  };
+}
+
+/** Replaces the drip that has this id, or else adds it at `position`. */
+export function withDrip(slot, drip, position = slot.drips.length) {
+  if (slot.drips.some((other) => other.id === drip.id)) {
+    return {...slot, drips: slot.drips.map((other) => (other.id === drip.id ? drip : other))};
+  }
+  return {...slot, drips: slot.drips.toSpliced(position, 0, drip)};
+}
+
+export function withoutDrip(slot, dripId) {
+  return {...slot, drips: slot.drips.filter((drip) => drip.id !== dripId)};
+}

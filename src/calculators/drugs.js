@@ -1,0 +1,51 @@
+import {isChild} from '../../common/age.js';
+import drugs from '../../json/drugs.json' with {type: 'json'};
+
+const NO_DOSING = {
+  bags: [],
+  bagSource: null,
+  doseUnits: ['mcg/kg/min', 'mcg/min', 'mg/h', 'units/h'],
+  titrations: [],
+  limit: null,
+  guidance: null,
+  doseSource: null,
+};
+
+export function findDrug(drugId) {
+  return drugs.find((drug) => drug.id === drugId) ?? null;
+}
+
+/** The bags, doses and limit to offer at this age. A known child never gets an adult's. */
+export function dosingFor(drugId, age) {
+  const drug = findDrug(drugId);
+  if (!drug) {
+    return NO_DOSING;
+  }
+  if (isChild(age)) {
+    return drug.child ?? {...NO_DOSING, doseUnits: drug.adult.doseUnits};
+  }
+  return drug.adult;
+}
+
+/** Drugs by generic, brand or ward name. Names that start with the text lead, then recent drugs. */
+export function searchDrugs(text, recentIds = []) {
+  const query = tidy(text);
+  // "epi" must offer EPINEPHrine before norepinephrine, however recent that is.
+  const matchRank = (drug) => (namesOf(drug).some((name) => name.startsWith(query)) ? 0 : 1);
+  const recentRank = (drug) => (recentIds.includes(drug.id) ? recentIds.indexOf(drug.id) : recentIds.length);
+  return drugs
+    .filter((drug) => namesOf(drug).some((name) => name.includes(query)))
+    .sort((a, b) => matchRank(a) - matchRank(b) || recentRank(a) - recentRank(b));
+}
+
+export function isListedName(text) {
+  return drugs.some((drug) => namesOf(drug).includes(tidy(text)));
+}
+
+function namesOf(drug) {
+  return [drug.name, ...drug.aliases].map((name) => name.toLowerCase());
+}
+
+function tidy(text) {
+  return text.trim().toLowerCase().replace(/\s+/g, ' ');
+}

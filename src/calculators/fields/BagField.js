@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {Tile} from '../../components/Tile.js';
+import {TileChoice} from '../../components/TileChoice.js';
+import {bagLabel} from '../bagLabel.js';
+import {bagEntry, isEmptyBag} from '../infusionEntry.js';
+import {ContentsFields} from './ContentsFields.js';
+
+function isSameBag(a, b) {
+  return a.amount === b.amount && a.amountUnit === b.amountUnit && a.volumeMl === b.volumeMl;
+}
+
+export function BagField({standardBags, bag, onChange}) {
+  const {t} = useTranslation();
+  const chosen = standardBags.findIndex((standard) => isSameBag(bagEntry(standard), bag));
+  const isOther = bag.isTyped || (chosen === -1 && !isEmptyBag(bag));
+  const typedBag = <ContentsFields container="bag" contents={bag} onChange={onChange} />;
+  if (standardBags.length === 0) {
+    return typedBag;
+  }
+
+  return (
+    <>
+      <TileChoice
+        label={t('calculators.bag.label')}
+        options={standardBags.map((standard, index) => ({value: index, ...bagLabel(standard, t)}))}
+        value={isOther ? null : chosen}
+        onChange={(index) => onChange(bagEntry(standardBags[index]))}
+      >
+        <Tile
+          label={t('common.other')}
+          detail={t('calculators.bag.typeIt')}
+          aria-label={t('calculators.bag.other')}
+          checked={isOther}
+          onPress={() => onChange({...bag, isTyped: true})}
+        />
+      </TileChoice>
+      {isOther && typedBag}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Column} from '../../components/Layout.js';
+import {ListScreen} from '../../components/ListScreen.js';
+import {Section} from '../../components/Section.js';
+import {AnswerBar} from '../AnswerBar.js';
+import {AnswerDetails} from '../AnswerDetails.js';
+import {DrugGuidance} from '../DrugGuidance.js';
+import {AmountField} from '../fields/AmountField.js';
+import {InfusionFields} from '../fields/InfusionFields.js';
+import {titrationAnswer} from '../infusionAnswers.js';
+import {titrationEntry} from '../infusionEntry.js';
+import {TitrationRow} from './TitrationRow.js';
+
+function RangeFields({infusion, age, answer, onChange}) {
+  const {t} = useTranslation();
+  const typed = infusion.titration;
+  return Object.entries(titrationEntry(infusion, age)).map(([field, text]) => (
+    <AmountField
+      key={field}
+      label={t(`calculators.titration.${field}`)}
+      hint={text !== '' && !(field in typed) ? t('calculators.titration.prefilled') : undefined}
+      unit={infusion.doseUnit}
+      value={text}
+      refusal={answer.field === field ? answer : undefined}
+      onChangeText={(newText) => onChange({...infusion, titration: {...typed, [field]: newText}})}
+    />
+  ));
+}
+
+export function TitrationTab({form, slot, top, onChange}) {
+  const {t} = useTranslation();
+  const {drugId, doseUnit} = form.infusion;
+  const answer = titrationAnswer(form.infusion, form.weight, slot?.age);
+  const rows = answer.rows ?? [];
+
+  return (
+    <ListScreen
+      gap={0}
+      data={rows}
+      keyExtractor={(row, index) => String(index)}
+      renderItem={({item, index}) => <TitrationRow row={item} doseUnit={doseUnit} isShaded={index % 2 === 0} />}
+      // Clipping on Android would take the focus from a field in the header.
+      removeClippedSubviews={false}
+      ListHeaderComponent={
+        <Column gap={16} style={styles.aboveTable}>
+          {top}
+          <InfusionFields form={form} slot={slot} onChange={onChange} />
+          <RangeFields
+            infusion={form.infusion}
+            age={slot?.age}
+            answer={answer}
+            onChange={(infusion) => onChange({infusion})}
+          />
+          {rows.length > 0 && <Section title={t('calculators.titration.table')} />}
+        </Column>
+      }
+      ListFooterComponent={
+        <Column gap={16} style={styles.belowTable}>
+          <AnswerDetails answer={answer} />
+          <DrugGuidance drugId={drugId} age={slot?.age} />
+        </Column>
+      }
+      footer={
+        <AnswerBar answer={answer} slot={slot} caption={t('calculators.titration.caption', {rows: rows.length})} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveTable: {marginBottom: 8},
+  belowTable: {marginTop: 16},
+});
