@@ -1,0 +1,23 @@
+import {BUNDLED_ANALYTES} from './analytes.js';
+import {searchLabs} from './searchLabs.js';
+
+const analytes = Object.values(BUNDLED_ANALYTES);
+
+test.each([
+  ['K', 'potassium'],
+  ['k+', 'potassium'],
+  [' HGB ', 'hemoglobin'],
+  ['mag', 'magnesium'],
+  ['creat', 'creatinine'],
+  ['tbili', 'totalBilirubin'],
+  ['ionized calcium', 'ionizedCalcium'],
+  ['ph', 'ph'],
+  ['PTT', 'aptt'],
+  ['dilantin', 'phenytoin'],
+])('"%s" finds %s first', (query, id) => {
+  expect(searchLabs(analytes, query)[0].id).toBe(id);
+});
+
+test.each(['', ' ( ', 'zzz'])('"%s" finds nothing', (query) => {
+  expect(searchLabs(analytes, query)).toEqual([]);
+});
