@@ -7,7 +7,7 @@ import {readNumbers} from './infusionEntry.js';
 import {dripWorking, maintenanceWorking} from './working.js';
 
 const COUNTABLE_DROPS = {min: 1, max: 250};
-const NEWBORN = {underDays: 28, underKg: 3.5};
+const NEWBORN = {underDays: 28, underKg: 5};
 const USUAL_MAINTENANCE_CAP_ML_PER_H = 100;
 
 export const EMPTY_DRIP_RATE = {volumeMl: '', time: '', timeUnit: 'h', dropFactorGttPerMl: null};

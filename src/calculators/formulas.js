@@ -108,7 +108,7 @@ function checkDoseUnit(doseUnit, weightKg, {isRate}) {
   return unit.perKg && weight.error ? weight : null;
 }
 
-function checkPositive(...numbers) {
+export function checkPositive(...numbers) {
   const arePositive = numbers.every((number) => Number.isFinite(number) && number > 0);
   return arePositive ? null : {error: 'calculators.errors.notPositive'};
 }

@@ -2,7 +2,7 @@ import {formatDose, formatRate} from '../../common/formatDose.js';
 import {capCautions, doseCautions, pumpCautions} from './cautions.js';
 import {doseFromRate, infusionRate} from './formulas.js';
 import {isBlank, readInfusion, titrationEntry, weightUsed} from './infusionEntry.js';
-import {titrationTable} from './titration.js';
+import {titrationDoses} from './titration.js';
 import {infusionWorking, reverseWorking} from './working.js';
 
 // An answer is all that a tab shows for what is typed: {result, weightKg, working, cautions}, or an `error`.
@@ -42,25 +42,33 @@ export function doseAnswer(infusion, weight, age, capText = '') {
   };
 }
 
-/** The result is the starting rate, and `rows` holds each {dose, rateMlPerH, cautions}. */
+/** The result is the starting rate. `rowFor` works out one of the `doses`, so a keystroke costs only the rows drawn. */
 export function titrationAnswer(infusion, weight, age) {
   const inputs = readInfusion(infusion, weight, titrationEntry(infusion, age));
-  const table = inputs.error ? inputs : titrationTable(inputs);
+  const table = inputs.error ? inputs : titrationDoses(inputs);
   if (table.error) {
     return table;
   }
-  const rows = table.rows.map(({dose, rateMlPerH}) => ({
-    dose,
-    rateMlPerH,
-    cautions: [...doseCautions({...inputs, dose}, infusion.drugId, age), ...pumpCautions(rateMlPerH)],
-  }));
-  const cautions = new Map(rows.flatMap((row) => row.cautions).map((caution) => [caution.message, caution]));
+
+  function rowFor(dose) {
+    const rateMlPerH = infusionRate({...inputs, dose}).value;
+    return {
+      dose,
+      rateMlPerH,
+      cautions: [...doseCautions({...inputs, dose}, infusion.drugId, age), ...pumpCautions(rateMlPerH)],
+    };
+  }
+
+  const first = rowFor(inputs.start);
+  // A caution on any row is also on the first or the last.
+  const cautions = [...first.cautions, ...rowFor(inputs.max).cautions];
   return {
-    rows,
+    doses: table.doses,
+    rowFor,
     weightKg: weightUsed(inputs),
-    result: formatRate(rows[0].rateMlPerH),
-    working: infusionWorking({...inputs, dose: inputs.start}, rows[0].rateMlPerH),
-    cautions: [...cautions.values()],
+    result: formatRate(first.rateMlPerH),
+    working: infusionWorking({...inputs, dose: inputs.start}, first.rateMlPerH),
+    cautions: [...new Map(cautions.map((caution) => [caution.message, caution])).values()],
   };
 }
 

@@ -1,18 +1,11 @@
-import {titrationTable} from './titration.js';
-
-const BAG = {doseUnit: 'mcg/kg/min', weightKg: 80, amount: 4, amountUnit: 'mg', volumeMl: 250};
+import {titrationDoses} from './titration.js';
 
 function dosesOf(range) {
-  return titrationTable({...BAG, ...range}).rows.map((row) => row.dose);
+  return titrationDoses(range).doses;
 }
 
 test('0.1 to 0.7 by 0.1 is seven exact rows', () => {
   expect(dosesOf({start: 0.1, step: 0.1, max: 0.7})).toEqual([0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7]);
-});
-
-test('each row has its rate', () => {
-  const {rows} = titrationTable({...BAG, start: 0.1, step: 0.1, max: 0.3});
-  expect(rows.map((row) => row.rateMlPerH)).toEqual([30, 60, 90]);
 });
 
 test('a step that would pass the maximum stops on it', () => {
@@ -31,7 +24,7 @@ test.each([
   [201, '201'],
   [1e9, '1,000,000,000'],
 ])('%d rows are refused with their count', (max, rowCount) => {
-  expect(titrationTable({...BAG, start: 1, step: 1, max})).toEqual({
+  expect(titrationDoses({start: 1, step: 1, max})).toEqual({
     error: 'calculators.errors.tooManyRows',
     field: 'step',
     rowCount,
@@ -40,9 +33,9 @@ test.each([
 });
 
 test('a maximum below the start is refused', () => {
-  expect(titrationTable({...BAG, start: 2, step: 1, max: 1}).error).toBe('calculators.errors.maxBelowStart');
+  expect(titrationDoses({start: 2, step: 1, max: 1}).error).toBe('calculators.errors.maxBelowStart');
 });
 
 test('a step of zero is refused', () => {
-  expect(titrationTable({...BAG, start: 1, step: 0, max: 2}).error).toBe('calculators.errors.notPositive');
+  expect(titrationDoses({start: 1, step: 0, max: 2}).error).toBe('calculators.errors.notPositive');
 });

@@ -32,16 +32,19 @@ export function TitrationTab({form, slot, top, onChange}) {
   const {t} = useTranslation();
   const {drugId, doseUnit} = form.infusion;
   const answer = titrationAnswer(form.infusion, form.weight, slot?.age);
-  const rows = answer.rows ?? [];
+  const doses = answer.doses ?? [];
 
   return (
     <ListScreen
       gap={0}
-      data={rows}
-      keyExtractor={(row, index) => String(index)}
-      renderItem={({item, index}) => <TitrationRow row={item} doseUnit={doseUnit} isShaded={index % 2 === 0} />}
+      data={doses}
+      keyExtractor={(dose, index) => String(index)}
+      renderItem={({item, index}) => (
+        <TitrationRow row={answer.rowFor(item)} doseUnit={doseUnit} isShaded={index % 2 === 0} />
+      )}
       // Clipping on Android would take the focus from a field in the header.
       removeClippedSubviews={false}
+      windowSize={3}
       ListHeaderComponent={
         <Column gap={16} style={styles.aboveTable}>
           {top}
@@ -52,7 +55,7 @@ export function TitrationTab({form, slot, top, onChange}) {
             answer={answer}
             onChange={(infusion) => onChange({infusion})}
           />
-          {rows.length > 0 && <Section title={t('calculators.titration.table')} />}
+          {doses.length > 0 && <Section title={t('calculators.titration.table')} />}
         </Column>
       }
       ListFooterComponent={
@@ -62,7 +65,7 @@ export function TitrationTab({form, slot, top, onChange}) {
         </Column>
       }
       footer={
-        <AnswerBar answer={answer} slot={slot} caption={t('calculators.titration.caption', {rows: rows.length})} />
+        <AnswerBar answer={answer} slot={slot} caption={t('calculators.titration.caption', {rows: doses.length})} />
       }
     />
   );
