@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {MenuProvider} from 'react-native-popup-menu';
@@ -11,10 +12,20 @@ export function settle() {
   return act(() => new Promise(setImmediate));
 }
 
+// Under Jest a transition starts two frames after a tap, and ends 16 ms later.
+async function finishTransition() {
+  await settle();
+  await act(async () => {
+    for (const ms of [0, 0, 17, 0]) {
+      await sleep(ms);
+    }
+  });
+}
+
 /** Starts the phone's own App. */
 export async function launch(phone) {
   render(<App services={phone} />);
-  await settle();
+  await finishTransition();
 }
 
 /** Opens Home on a phone that `setUpPhone` has prepared, and returns the phone. */
@@ -47,13 +58,13 @@ export async function findControl(name) {
 export async function tap(...names) {
   for (const name of names) {
     fireEvent.press(await findControl(name));
-    await settle();
+    await finishTransition();
   }
 }
 
 export async function longPress(name) {
   fireEvent(await findControl(name), 'longPress');
-  await settle();
+  await finishTransition();
 }
 
 /** Replaces the text of the field with this label. */

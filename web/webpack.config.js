@@ -44,7 +44,7 @@ export default {
     ],
   },
   plugins: [new HtmlWebpackPlugin({template: './web/index.html'}), new webpack.DefinePlugin({__DEV__: true})],
-  // Paper tries two other icon packages besides the one that we install.
-  ignoreWarnings: [/Can't resolve '.*MaterialCommunityIcons'/],
+  // Paper and its icons try optional packages that we don't install.
+  ignoreWarnings: [/Can't resolve '(.*MaterialCommunityIcons|expo-font|@react-native-vector-icons\/get-image)'/],
   devServer: {host: 'localhost', port: process.env.PREVIEW_PORT ?? 8080, static: false, hot: false},
 };

@@ -7,6 +7,7 @@ import {ErrorBoundary} from '../components/ErrorBoundary.js';
 import {IconButton} from '../components/IconButton.js';
 import {StorageGate} from '../components/StorageGate.js';
 import {useIsOnboarded} from '../onboarding/useOnboarding.js';
+import {SlotGate} from '../patients/SlotGate.js';
 import {SCREENS} from './screens.js';
 
 const Stack = createStackNavigator();
@@ -24,7 +25,9 @@ function guardScreen({route, children}) {
   const {needs = [], paid} = SCREENS.find((screen) => screen.name === route.name);
   return (
     <ErrorBoundary>
-      <StorageGate kinds={needs}>{paid ? <PaidGate>{children}</PaidGate> : children}</StorageGate>
+      <StorageGate kinds={needs}>
+        <SlotGate slotId={route.params?.slotId}>{paid ? <PaidGate>{children}</PaidGate> : children}</SlotGate>
+      </StorageGate>
     </ErrorBoundary>
   );
 }

@@ -21,16 +21,11 @@ export function ActionMenu({label, actions}) {
       >
         <Icon name="dots-vertical" tone="muted" />
       </MenuTrigger>
-      <MenuOptions
-        customStyles={{
-          OptionTouchableComponent: Touchable,
-          optionsContainer: [styles.sheet, sheet],
-          optionWrapper: styles.option,
-        }}
-      >
+      <MenuOptions customStyles={{optionsContainer: [styles.sheet, sheet]}}>
         {actions.filter(Boolean).map((action) => (
           <MenuOption
             key={action.label}
+            customStyles={{OptionTouchableComponent: Touchable, optionWrapper: styles.option}}
             onSelect={() => {
               action.onPress();
             }}

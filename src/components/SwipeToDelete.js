@@ -1,6 +1,6 @@
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {Icon} from './Icon.js';
 import {Column} from './Layout.js';
@@ -27,6 +27,7 @@ function renderDeleteSign() {
 /** A swipe to the left deletes. `onDelete` has to offer Undo, and the card needs a visible Delete too. */
 export function SwipeToDelete({onDelete, children}) {
   const swipeable = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   async function deleteCard() {
     await onDelete();
@@ -39,15 +40,18 @@ export function SwipeToDelete({onDelete, children}) {
       ref={swipeable}
       renderRightActions={renderDeleteSign}
       rightThreshold={SWIPE_DISTANCE}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={deleteCard}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       containerStyle={styles.showShadow}
     >
-      {children}
+      <View style={isSwiping && styles.ignoreTaps}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   sign: {width: SWIPE_DISTANCE, alignItems: 'center', justifyContent: 'center'},
+  ignoreTaps: {pointerEvents: 'none'},
   showShadow: {overflow: 'visible'},
 });

@@ -1,10 +1,17 @@
 import {toggleItem} from '../../common/lists.js';
 
-// A pick-list's value is stored as the text that she reads: "Penicillin, Latex, strawberries".
+// A pick-list's value is stored as the text that she reads: "Penicillins, Latex, strawberries".
 
 const SEPARATOR = ', ';
-// These say that there is nothing to list, so they can't stand beside another answer.
-const STANDS_ALONE = ['None', 'NKDA'];
+// These say that there is nothing to list, so each rules out every answer but the ones beside it here.
+const NOTHING_TO_LIST = new Map([
+  ['None', ['None']],
+  ['NKDA', ['NKDA', 'Latex', 'Adhesive']],
+]);
+
+function rulesOut(option, other) {
+  return NOTHING_TO_LIST.has(option) && !NOTHING_TO_LIST.get(option).includes(other);
+}
 
 /** Splits a stored value into the options that it names and whatever she typed under "Other…". */
 export function splitPicked(value, options, multiple) {
@@ -18,17 +25,14 @@ export function joinPicked({picked, other}) {
   return [...picked, other.trim()].filter(Boolean).join(SEPARATOR);
 }
 
-function besideOthers(picked, multiple) {
-  return multiple ? picked.filter((option) => !STANDS_ALONE.includes(option)) : [];
-}
-
 export function pickOption({picked, other}, option, multiple) {
-  if (multiple && !STANDS_ALONE.includes(option)) {
-    return {picked: toggleItem(besideOthers(picked, multiple), option), other};
+  if (!multiple) {
+    return {picked: [option], other: ''};
   }
-  return {picked: picked.includes(option) ? [] : [option], other: ''};
+  const kept = picked.filter((earlier) => !rulesOut(earlier, option) && !rulesOut(option, earlier));
+  return {picked: toggleItem(kept, option), other: NOTHING_TO_LIST.has(option) ? '' : other};
 }
 
 export function typeOther({picked}, other, multiple) {
-  return {picked: besideOthers(picked, multiple), other};
+  return {picked: multiple ? picked.filter((option) => !NOTHING_TO_LIST.has(option)) : [], other};
 }

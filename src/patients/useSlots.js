@@ -1,4 +1,4 @@
-import {useRecord, useSelection} from '../storage/useStores.js';
+import {useRecord, useSelection, useStores} from '../storage/useStores.js';
 
 // After Z comes AA, so a longer letter is a later one.
 function inReportOrder(slotsById) {
@@ -17,4 +17,10 @@ export function useSlots() {
 /** For a list whose cards each follow their own slot, so that an edit redraws one of them. */
 export function useSlotIds() {
   return useSelection('slots', (slotsById) => inReportOrder(slotsById).map((slot) => slot.id));
+}
+
+/** `updateSlot((slot) => fields)` saves those fields over the slot as it is by then. */
+export function useUpdateSlot(slotId) {
+  const {slots} = useStores();
+  return (fieldsFrom) => slots.update(slotId, (slot) => ({...slot, ...fieldsFrom(slot)}));
 }

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../components/Badge.js';
+import {Card} from '../components/Card.js';
+import {Row} from '../components/Layout.js';
+import {MenuRow} from '../components/MenuRow.js';
+import {SwipeToDelete} from '../components/SwipeToDelete.js';
+import {Text} from '../components/Text.js';
+import {patientLabel} from '../patients/patientLabel.js';
+import {useSlot} from '../patients/useSlots.js';
+import {CriticalLabs} from './labs/CriticalLabs.js';
+import {patientSummary} from './patientDetails.js';
+import {CARD_ROWS, valueTone} from './rows/rows.js';
+import {useDeletePatient} from './useDeletePatient.js';
+
+function CardLine({rowKey, value}) {
+  const {t} = useTranslation();
+  return (
+    <Text tone="muted">
+      {t(`brainSheet.card.${rowKey}`)}{' '}
+      <Text variant={value ? 'strong' : 'body'} tone={valueTone(rowKey, value)}>
+        {value || t('common.notEntered')}
+      </Text>
+    </Text>
+  );
+}
+
+export function PatientCard({slotId}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const slot = useSlot(slotId);
+  const deletePatient = useDeletePatient(slotId);
+  const who = patientLabel(slot, t);
+  const {isolation} = slot.values;
+
+  return (
+    <SwipeToDelete onDelete={deletePatient}>
+      <Card flush>
+        <MenuRow
+          name={who}
+          onPress={() => navigation.navigate('Sheet', {slotId})}
+          actions={[{label: t('common.delete'), icon: 'delete-outline', onPress: deletePatient}]}
+        >
+          <Text variant="title">{who}</Text>
+          <Text variant="small" tone="muted">
+            {patientSummary(slot, t)}
+          </Text>
+          {CARD_ROWS.map((key) => (
+            <CardLine key={key} rowKey={key} value={slot.values[key]} />
+          ))}
+          {valueTone('isolation', isolation) === 'caution' && (
+            <Row>
+              <Badge icon="shield-alert-outline" tone="caution" label={isolation} />
+            </Row>
+          )}
+          <CriticalLabs slot={slot} />
+        </MenuRow>
+      </Card>
+    </SwipeToDelete>
+  );
+}

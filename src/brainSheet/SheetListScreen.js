@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {useHasAccess} from '../billing/useAccess.js';
+import {Button} from '../components/Button.js';
+import {DamagedNotice} from '../components/DamagedNotice.js';
+import {EmptyState} from '../components/EmptyState.js';
+import {Row} from '../components/Layout.js';
+import {ListScreen} from '../components/ListScreen.js';
+import {TitleBar} from '../components/TitleBar.js';
+import {useSlotIds} from '../patients/useSlots.js';
+import {PatientCard} from './PatientCard.js';
+import {useEndShift} from './useEndShift.js';
+
+function renderCard({item: slotId}) {
+  return <PatientCard slotId={slotId} />;
+}
+
+export function SheetListScreen({navigation}) {
+  const {t} = useTranslation();
+  const slotIds = useSlotIds();
+  const hasAccess = useHasAccess();
+  const endShift = useEndShift();
+
+  return (
+    <>
+      <TitleBar>
+        <Button kind="text" label={t('brainSheet.templates.title')} onPress={() => navigation.navigate('Templates')} />
+      </TitleBar>
+      <ListScreen
+        data={slotIds}
+        keyExtractor={(slotId) => slotId}
+        renderItem={renderCard}
+        ListHeaderComponent={<DamagedNotice kind="slots" />}
+        ListEmptyComponent={<EmptyState icon="clipboard-text-outline" text={t('brainSheet.empty')} />}
+        ListFooterComponent={
+          slotIds.length > 0 && (
+            <Row>
+              <Button kind="outlined" icon="exit-run" label={t('brainSheet.endShift')} onPress={endShift} />
+            </Row>
+          )
+        }
+        add={{label: t('brainSheet.new'), onPress: () => navigation.navigate(hasAccess ? 'NewSheet' : 'Paywall')}}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/IconButton.js';
+import {ListCard} from '../../components/ListCard.js';
+import {ListRow} from '../../components/ListRow.js';
+import {Notice} from '../../components/Notice.js';
+import {Screen} from '../../components/Screen.js';
+import {Section} from '../../components/Section.js';
+import {useSnackbar} from '../../components/Snackbar.js';
+import {useStores} from '../../storage/useStores.js';
+import {BUILT_IN_TEMPLATES} from './templates.js';
+import {useTemplates} from './useTemplates.js';
+
+function TemplateRow({template}) {
+  const {t} = useTranslation();
+  const {templates} = useStores();
+  const showSnackbar = useSnackbar();
+  const {id, name, shiftType, rows, builtIn} = template;
+
+  async function deleteTemplate() {
+    if (await templates.remove(id)) {
+      showSnackbar(t('common.deleted', {name}), {onUndo: () => templates.put(template)});
+    }
+  }
+
+  return (
+    <ListRow
+      title={name}
+      detail={t('brainSheet.templates.summary', {
+        shiftType: t(`brainSheet.shiftTypes.${shiftType}`),
+        count: rows.length,
+      })}
+      end={
+        !builtIn && (
+          <IconButton icon="delete-outline" label={t('common.deleteNamed', {name})} onPress={deleteTemplate} />
+        )
+      }
+    />
+  );
+}
+
+function TemplateList({templates}) {
+  return (
+    <ListCard>
+      {templates.map((template) => (
+        <TemplateRow key={template.id} template={template} />
+      ))}
+    </ListCard>
+  );
+}
+
+export function TemplatesScreen() {
+  const {t} = useTranslation();
+  const own = useTemplates().filter((template) => !template.builtIn);
+  return (
+    <Screen>
+      <Section title={t('brainSheet.templates.yours')}>
+        {own.length > 0 ? <TemplateList templates={own} /> : <Notice text={t('brainSheet.templates.empty')} />}
+      </Section>
+      <Section title={t('brainSheet.templates.standard')}>
+        <TemplateList templates={BUILT_IN_TEMPLATES} />
+      </Section>
+    </Screen>
+  );
+}
