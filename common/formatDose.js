@@ -3,7 +3,6 @@ import {strengthIn} from './units.js';
 
 const DOSE_FIGURES = 3;
 const TINY_VALUE_FIGURES = 2;
-const SMALLER_UNIT = {g: 'mg', mg: 'mcg', units: 'milliunits'};
 
 /** Every digit of a number, with a leading zero, no trailing zero and commas from 1,000. */
 export function formatNumber(value) {
@@ -45,15 +44,14 @@ export function roundWeight(weight) {
   return new Big(weight).round(weight < 10 ? 3 : 2).toNumber();
 }
 
-/** What one mL holds, in the unit that a label would use: 4 mg in 250 mL is "16 mcg/mL". */
-export function formatStrength(bag) {
-  const isUnderOne = bag.amount < bag.volumeMl;
-  const unit = (isUnderOne && SMALLER_UNIT[bag.amountUnit]) || bag.amountUnit;
-  return formatStrengthIn(bag, unit);
+/** What one mL of a bag or vial holds. */
+export function formatStrength(bag, unit = bag.amountUnit) {
+  return formatDose(strengthIn(bag, unit), `${unit}/mL`);
 }
 
-export function formatStrengthIn(bag, unit) {
-  return formatDose(strengthIn(bag, unit), `${unit}/mL`);
+/** Stops a line from breaking between a number and its unit. */
+export function keepUnitsAttached(text) {
+  return text.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
 }
 
 // Halves round up, and a value above zero never shows as 0.

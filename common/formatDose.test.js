@@ -7,6 +7,7 @@ import {
   formatRate,
   formatStrength,
   formatWeight,
+  keepUnitsAttached,
 } from './formatDose.js';
 
 test.each([
@@ -62,8 +63,12 @@ test.each([
   expect(formatWeight(value)).toBe(text);
 });
 
-test('a strength under 1 moves to the smaller unit', () => {
-  expect(formatStrength({amount: 4, amountUnit: 'mg', volumeMl: 250})).toBe('16 mcg/mL');
+test('a strength is written in the unit asked for', () => {
+  expect(formatStrength({amount: 4, amountUnit: 'mg', volumeMl: 250}, 'mcg')).toBe('16 mcg/mL');
+});
+
+test('a line can break only between quantities', () => {
+  expect(keepUnitsAttached('4 mg ÷ 250 mL')).toBe('4\u00a0mg ÷ 250\u00a0mL');
 });
 
 describe('any value above zero', () => {

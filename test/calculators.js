@@ -25,5 +25,10 @@ export function answerBar() {
 
 /** The result as it reads, such as "30 mL/h", or null if there is none. */
 export function result() {
-  return within(answerBar()).queryByText(/^[\d.,]+ \S+$/)?.props.children ?? null;
+  const shown = within(answerBar()).queryByText(/^[\d.,]+ \S+$/);
+  return shown && textOf(shown);
+}
+
+function textOf(node) {
+  return typeof node === 'string' ? node : node.children.map(textOf).join('');
 }

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {formatWeight} from '../../common/formatDose.js';
-import {Column} from '../components/Layout.js';
+import {Column, Row} from '../components/Layout.js';
 import {Text} from '../components/Text.js';
 import {patientLabel} from '../patients/patientLabel.js';
 import {WarningBadges} from './WarningBadges.js';
@@ -20,21 +21,33 @@ function whoseWeight(weightKg, slot, t) {
   return [slot && patientLabel(slot, t), weight].filter(Boolean).join(' · ');
 }
 
+function Result({answer}) {
+  const [number, unit] = answer.result.split(' ');
+  const firstWarning = answer.cautions.filter((caution) => caution.isWarning).slice(0, 1);
+  return (
+    <Row wrap spread gap={2}>
+      <Text variant="result">
+        {number} <Text variant="title">{unit}</Text>
+      </Text>
+      <WarningBadges cautions={firstWarning} />
+    </Row>
+  );
+}
+
 /** The result and whose it is, small enough to stay above the keyboard. */
 export function AnswerBar({answer, slot, caption}) {
   const {t} = useTranslation();
   const whose = whoseWeight(answer.weightKg, slot, t);
 
   return (
-    <Column gap={2} accessible role="status" aria-live="polite">
+    <Column gap={2} accessible role="status" aria-live="polite" style={styles.bar}>
       {answer.error ? (
         <Text variant="strong" tone="muted">
           {whatIsWanted(answer, t)}
         </Text>
       ) : (
         <>
-          <WarningBadges cautions={answer.cautions} />
-          <Text variant="result">{answer.result}</Text>
+          <Result answer={answer} />
           {Boolean(caption) && <Text variant="label">{caption}</Text>}
         </>
       )}
@@ -46,3 +59,8 @@ export function AnswerBar({answer, slot, caption}) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Room for a result from the start, so that the bar doesn't grow over the field that she is typing in.
+  bar: {minHeight: 64, justifyContent: 'center'},
+});

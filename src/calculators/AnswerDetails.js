@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {keepUnitsAttached} from '../../common/formatDose.js';
 import {Card} from '../components/Card.js';
 import {Column} from '../components/Layout.js';
 import {Notice} from '../components/Notice.js';
@@ -27,7 +28,7 @@ export function AnswerDetails({answer}) {
               <Text variant="label" tone="muted">
                 {t(`calculators.working.${name}`)}
               </Text>
-              <Text>{sum}</Text>
+              <Text>{keepUnitsAttached(sum)}</Text>
             </Column>
           ))}
         </Card>

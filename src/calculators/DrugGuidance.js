@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {isChild} from '../../common/age.js';
+import {keepUnitsAttached} from '../../common/formatDose.js';
 import {Card} from '../components/Card.js';
 import {Section} from '../components/Section.js';
 import {Text} from '../components/Text.js';
@@ -14,7 +15,7 @@ export function DrugGuidance({drugId, age}) {
   return (
     <Section title={t(isChild(age) ? 'calculators.guidance.child' : 'calculators.guidance.adult')}>
       <Card>
-        <Text>{guidance ?? t('calculators.guidance.none')}</Text>
+        <Text>{guidance ? keepUnitsAttached(guidance) : t('calculators.guidance.none')}</Text>
         {doseSource && (
           <Text variant="small" tone="muted">
             {t('calculators.guidance.doseSource', {source: doseSource})}

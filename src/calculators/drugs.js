@@ -30,16 +30,22 @@ export function dosingFor(drugId, age) {
 /** Drugs by generic, brand or ward name. Names that start with the text lead, then recent drugs. */
 export function searchDrugs(text, recentIds = []) {
   const query = tidy(text);
-  // "epi" must offer EPINEPHrine before norepinephrine, however recent that is.
-  const matchRank = (drug) => (namesOf(drug).some((name) => name.startsWith(query)) ? 0 : 1);
   const recentRank = (drug) => (recentIds.includes(drug.id) ? recentIds.indexOf(drug.id) : recentIds.length);
   return drugs
     .filter((drug) => namesOf(drug).some((name) => name.includes(query)))
-    .sort((a, b) => matchRank(a) - matchRank(b) || recentRank(a) - recentRank(b));
+    .sort((a, b) => matchRank(a, query) - matchRank(b, query) || recentRank(a) - recentRank(b));
 }
 
 export function isListedName(text) {
   return drugs.some((drug) => namesOf(drug).includes(tidy(text)));
+}
+
+// "epi" must offer EPINEPHrine before norepinephrine, and "ni" niCARdipine before Nimbex, however recent those are.
+function matchRank(drug, query) {
+  if (drug.id.startsWith(query)) {
+    return 0;
+  }
+  return namesOf(drug).some((name) => name.startsWith(query)) ? 1 : 2;
 }
 
 function namesOf(drug) {

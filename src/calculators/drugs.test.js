@@ -1,11 +1,16 @@
-import {formatStrength} from '../../common/formatDose.js';
 import drugs from '../../json/drugs.json' with {type: 'json'};
+import {standardStrength} from './bagLabel.js';
 import {limitIn} from './doseLimit.js';
 import {dosingFor, searchDrugs} from './drugs.js';
 import {infusionRate} from './formulas.js';
 
 const CHILD = {value: 4, unit: 'years'};
 const DOSINGS = drugs.flatMap((drug) => [drug.adult, drug.child].filter(Boolean));
+
+function strengthsOffered(drugId, age) {
+  const {bags, doseUnits} = dosingFor(drugId, age);
+  return bags.map((bag) => standardStrength(bag, doseUnits[0]));
+}
 
 function idsFound(text, recentIds) {
   return searchDrugs(text, recentIds).map((drug) => drug.id);
@@ -46,13 +51,14 @@ test.each([
   ['phenylephrine', ['80 mcg/mL', '400 mcg/mL']],
   ['heparin', ['100 units/mL']],
   ['oxytocin', ['60 milliunits/mL', '10 milliunits/mL']],
-  ['magnesium sulfate', ['40 mg/mL']],
+  ['nicardipine', ['0.1 mg/mL', '0.2 mg/mL', '0.5 mg/mL']],
+  ['vasopressin', ['0.2 units/mL', '0.4 units/mL', '1 unit/mL']],
 ])('the bags of %s have the standard strengths', (drugId, strengths) => {
-  expect(dosingFor(drugId, null).bags.map(formatStrength)).toEqual(strengths);
+  expect(strengthsOffered(drugId, null)).toEqual(strengths);
 });
 
 test('a child is offered children’s strengths', () => {
-  expect(dosingFor('epinephrine', CHILD).bags.map(formatStrength)).toEqual(['10 mcg/mL', '20 mcg/mL', '40 mcg/mL']);
+  expect(strengthsOffered('epinephrine', CHILD)).toEqual(['10 mcg/mL', '20 mcg/mL', '40 mcg/mL']);
 });
 
 test('a child is offered nothing where only adult values are listed', () => {
@@ -74,4 +80,8 @@ test('recent drugs come first, newest on top', () => {
 
 test('"epi" offers epinephrine before a recent norepinephrine', () => {
   expect(idsFound('epi', ['norepinephrine'])).toEqual(['epinephrine', 'norepinephrine']);
+});
+
+test('a generic name comes before another drug’s brand', () => {
+  expect(idsFound('ni', ['cisatracurium'])[0]).toBe('nicardipine');
 });

@@ -1,4 +1,4 @@
-import {formatDose, formatDrawVolume, formatStrengthIn} from '../../common/formatDose.js';
+import {formatDose, formatDrawVolume, formatStrength} from '../../common/formatDose.js';
 import {splitDoseUnit} from '../../common/units.js';
 import {singleDose} from './formulas.js';
 import {combine, EMPTY_BAG, isEmptyBag, readBag, readDosingWeight, readNumbers, weightUsed} from './infusionEntry.js';
@@ -28,6 +28,6 @@ export function singleDoseAnswer({dose, doseUnit, vial}, weight) {
   if (isEmptyBag(vial)) {
     return answer;
   }
-  const draw = {dose: total, strength: formatStrengthIn(inputs, inputs.amountUnit)};
+  const draw = {dose: total, strength: formatStrength(inputs)};
   return {...answer, result: formatDrawVolume(single.drawMl), draw};
 }

@@ -4,7 +4,7 @@ import {
   formatDrawVolume,
   formatDrops,
   formatRate,
-  formatStrengthIn,
+  formatStrength,
   formatWeight,
 } from '../../common/formatDose.js';
 import {splitDoseUnit} from '../../common/units.js';
@@ -59,5 +59,5 @@ function strengthLine(inputs) {
 }
 
 function strengthOf(inputs) {
-  return formatStrengthIn(inputs, splitDoseUnit(inputs.doseUnit).amountUnit);
+  return formatStrength(inputs, splitDoseUnit(inputs.doseUnit).amountUnit);
 }

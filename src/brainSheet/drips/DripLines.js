@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {formatAmount, formatRate, formatWeight} from '../../../common/formatDose.js';
+import {formatAmount, formatRate, formatWeight, keepUnitsAttached} from '../../../common/formatDose.js';
 import {bagLabel} from '../../calculators/bagLabel.js';
 import {Column} from '../../components/Layout.js';
 import {Text} from '../../components/Text.js';
@@ -12,15 +12,17 @@ function dosingWeight(drip, slot, t) {
 
 export function DripLine({drip, slot}) {
   const {t} = useTranslation();
-  const basis = [bagLabel(drip.bag, t).label, drip.weightKg && dosingWeight(drip, slot, t)];
+  const running = t('drips.doseAndRate', {
+    dose: formatAmount(drip.dose, drip.doseUnit),
+    rate: formatRate(drip.rateMlHr),
+  });
+  const basis = [bagLabel(drip.bag, t), drip.weightKg && dosingWeight(drip, slot, t)];
   return (
     <Column gap={0}>
       <Text variant="strong">{drip.drugName}</Text>
-      <Text>
-        {t('drips.doseAndRate', {dose: formatAmount(drip.dose, drip.doseUnit), rate: formatRate(drip.rateMlHr)})}
-      </Text>
+      <Text>{keepUnitsAttached(running)}</Text>
       <Text variant="small" tone="muted">
-        {basis.filter(Boolean).join(' · ')}
+        {keepUnitsAttached(basis.filter(Boolean).join(' · '))}
       </Text>
     </Column>
   );

@@ -9,29 +9,27 @@ import {InfusionFields} from '../../calculators/fields/InfusionFields.js';
 import {rateAnswer} from '../../calculators/infusionAnswers.js';
 import {Button} from '../../components/Button.js';
 import {Column, Row} from '../../components/Layout.js';
-import {MessageScreen} from '../../components/MessageScreen.js';
 import {Screen} from '../../components/Screen.js';
-import {useLeaveGuard} from '../../components/useLeaveGuard.js';
-import {useSlot} from '../../patients/useSlots.js';
+import {useForm} from '../../components/useForm.js';
+import {useSlot, useUpdateSlot} from '../../patients/useSlots.js';
 import {useSettings} from '../../storage/useSettings.js';
-import {useStores} from '../../storage/useStores.js';
 import {dripForm, dripFromAnswer, withDrip} from './drips.js';
 
-function DripForm({slot, drip}) {
+export function SheetDripScreen({route}) {
   const {t} = useTranslation();
-  const {slots} = useStores();
+  const {slotId, dripId} = route.params;
+  const slot = useSlot(slotId);
+  const updateSlot = useUpdateSlot(slotId);
   const {weightUnit} = useSettings();
-  const [id] = useState(() => drip?.id ?? uuid());
-  const [openedForm] = useState(() => dripForm(drip, slot, weightUnit));
-  const [form, setForm] = useState(openedForm);
-  const leave = useLeaveGuard(form !== openedForm);
-  const edit = (changes) => setForm((current) => ({...current, ...changes}));
+  const [id] = useState(() => dripId ?? uuid());
+  const drip = slot.drips.find((other) => other.id === id);
+  const {entry: form, change, leave} = useForm(() => dripForm(drip, slot, weightUnit));
   const answer =
     form.infusion.drugName === '' ? {error: 'drips.noDrug'} : rateAnswer(form.infusion, form.weight, slot.age);
 
   async function save() {
     const saved = dripFromAnswer(id, form.infusion, answer);
-    if (await slots.update(slot.id, (current) => withDrip(current, saved))) {
+    if (await updateSlot(({drips}) => ({drips: withDrip(drips, saved)}))) {
       leave();
     }
   }
@@ -47,20 +45,10 @@ function DripForm({slot, drip}) {
 
   return (
     <Screen footer={footer}>
-      <InfusionFields form={form} slot={slot} onChange={edit} />
-      <DoseField entry={form.infusion} onChange={(infusion) => edit({infusion})} />
+      <InfusionFields form={form} slot={slot} onChange={change} />
+      <DoseField entry={form.infusion} onChange={(infusion) => change({infusion})} />
       <AnswerDetails answer={answer} />
       <DrugGuidance drugId={form.infusion.drugId} age={slot.age} />
     </Screen>
   );
-}
-
-export function SheetDripScreen({route}) {
-  const {t} = useTranslation();
-  const {slotId, dripId} = route.params;
-  const slot = useSlot(slotId);
-  if (!slot) {
-    return <MessageScreen icon="bed-empty" text={t('drips.patientGone')} />;
-  }
-  return <DripForm key={`${slotId} ${dripId}`} slot={slot} drip={slot.drips.find((drip) => drip.id === dripId)} />;
 }

@@ -4,13 +4,11 @@ import {EmptyState} from '../../components/EmptyState.js';
 import {IconButton} from '../../components/IconButton.js';
 import {Column, Row} from '../../components/Layout.js';
 import {ListScreen} from '../../components/ListScreen.js';
-import {MessageScreen} from '../../components/MessageScreen.js';
 import {useSnackbar} from '../../components/Snackbar.js';
 import {PatientBanner} from '../../patients/PatientBanner.js';
-import {useSlot} from '../../patients/useSlots.js';
-import {useStores} from '../../storage/useStores.js';
+import {useSlot, useUpdateSlot} from '../../patients/useSlots.js';
 import {DripLine} from './DripLines.js';
-import {withDrip, withoutDrip} from './drips.js';
+import {withDrip} from './drips.js';
 
 function DripCard({drip, slot, onEdit, onRemove}) {
   const {t} = useTranslation();
@@ -31,16 +29,13 @@ export function SheetDripsScreen({route, navigation}) {
   const {t} = useTranslation();
   const {slotId} = route.params;
   const slot = useSlot(slotId);
-  const {slots} = useStores();
+  const updateSlot = useUpdateSlot(slotId);
   const showSnackbar = useSnackbar();
-  if (!slot) {
-    return <MessageScreen icon="bed-empty" text={t('drips.patientGone')} />;
-  }
 
   async function remove(drip, position) {
-    if (await slots.update(slotId, (current) => withoutDrip(current, drip.id))) {
-      const onUndo = () => slots.update(slotId, (current) => withDrip(current, drip, position));
-      showSnackbar(t('drips.removed', {drug: drip.drugName}), {onUndo});
+    if (await updateSlot(({drips}) => ({drips: drips.filter((other) => other.id !== drip.id)}))) {
+      const onUndo = () => updateSlot(({drips}) => ({drips: withDrip(drips, drip, position)}));
+      showSnackbar(t('common.removed', {name: drip.drugName}), {onUndo});
     }
   }
 

@@ -22,13 +22,7 @@ export function dripForm(drip, slot, weightUnit) {
 }
 
 /** Replaces the drip that has this id, or else adds it at `position`. */
-export function withDrip(slot, drip, position = slot.drips.length) {
-  if (slot.drips.some((other) => other.id === drip.id)) {
-    return {...slot, drips: slot.drips.map((other) => (other.id === drip.id ? drip : other))};
-  }
-  return {...slot, drips: slot.drips.toSpliced(position, 0, drip)};
-}
-
-export function withoutDrip(slot, dripId) {
-  return {...slot, drips: slot.drips.filter((drip) => drip.id !== dripId)};
+export function withDrip(drips, drip, position = drips.length) {
+  const index = drips.findIndex((other) => other.id === drip.id);
+  return index === -1 ? drips.toSpliced(position, 0, drip) : drips.toSpliced(index, 1, drip);
 }

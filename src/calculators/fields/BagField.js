@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Tile} from '../../components/Tile.js';
 import {TileChoice} from '../../components/TileChoice.js';
-import {bagLabel} from '../bagLabel.js';
+import {bagLabel, standardStrength} from '../bagLabel.js';
 import {bagEntry, isEmptyBag} from '../infusionEntry.js';
 import {ContentsFields} from './ContentsFields.js';
 
@@ -9,7 +9,7 @@ function isSameBag(a, b) {
   return a.amount === b.amount && a.amountUnit === b.amountUnit && a.volumeMl === b.volumeMl;
 }
 
-export function BagField({standardBags, bag, onChange}) {
+export function BagField({standardBags, usualDoseUnit, bag, onChange}) {
   const {t} = useTranslation();
   const chosen = standardBags.findIndex((standard) => isSameBag(bagEntry(standard), bag));
   const isOther = bag.isTyped || (chosen === -1 && !isEmptyBag(bag));
@@ -17,12 +17,17 @@ export function BagField({standardBags, bag, onChange}) {
   if (standardBags.length === 0) {
     return typedBag;
   }
+  const options = standardBags.map((standard, index) => ({
+    value: index,
+    label: bagLabel(standard, t),
+    detail: standard.volumeMl !== 1 && standardStrength(standard, usualDoseUnit),
+  }));
 
   return (
     <>
       <TileChoice
         label={t('calculators.bag.label')}
-        options={standardBags.map((standard, index) => ({value: index, ...bagLabel(standard, t)}))}
+        options={options}
         value={isOther ? null : chosen}
         onChange={(index) => onChange(bagEntry(standardBags[index]))}
       >

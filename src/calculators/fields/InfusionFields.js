@@ -33,7 +33,7 @@ export function InfusionFields({form, slot, onChange}) {
           onChange={() => edit(EMPTY_INFUSION)}
         />
       )}
-      <BagField standardBags={bags} bag={infusion.bag} onChange={(bag) => edit({bag})} />
+      <BagField standardBags={bags} usualDoseUnit={doseUnits[0]} bag={infusion.bag} onChange={(bag) => edit({bag})} />
       <DoseUnitField
         usualUnits={doseUnits}
         doseUnit={infusion.doseUnit}
