@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {relaunch, tap, type} from '../../test/app.js';
+import {openApp, relaunch, tap, type} from '../../test/app.js';
 import {answerBar, chooseDrug, openCalculator, result} from '../../test/calculators.js';
 import {testSlot} from '../../test/patients.js';
 import {createMemorySecrets} from '../../test/standIns/memoryStorage.js';
@@ -84,6 +84,15 @@ test('the calculators open when patient data is locked', async () => {
   await tap('Calculators', 'Maintenance fluids');
   await type('Weight', '25');
   expect(result()).toBe('65 mL/h');
+});
+
+test('opened from bed 1 and then from bed 2, which has no weight, the weight is empty', async () => {
+  await openApp({slots: [BED_1, BED_2]});
+  await tap('Brain Sheets', 'Bed 1 · Patient A', 'Open calculator', 'Go back', 'Go back');
+  await tap('Bed 2 · Patient B', 'Open calculator');
+
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('');
+  expect(answerBar()).toHaveTextContent(/Bed 2 · Patient B/);
 });
 
 describe('for a patient', () => {
