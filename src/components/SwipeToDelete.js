@@ -1,10 +1,11 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {Icon} from './Icon.js';
 import {Column} from './Layout.js';
 import {Text} from './Text.js';
+import {SwipingContext} from './Touchable.js';
 
 const SWIPE_DISTANCE = 112;
 
@@ -45,13 +46,12 @@ export function SwipeToDelete({onDelete, children}) {
       onSwipeableWillClose={() => setIsSwiping(false)}
       containerStyle={styles.showShadow}
     >
-      <View style={isSwiping && styles.ignoreTaps}>{children}</View>
+      <SwipingContext value={isSwiping}>{children}</SwipingContext>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   sign: {width: SWIPE_DISTANCE, alignItems: 'center', justifyContent: 'center'},
-  ignoreTaps: {pointerEvents: 'none'},
   showShadow: {overflow: 'visible'},
 });

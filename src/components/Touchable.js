@@ -1,7 +1,10 @@
-import {useRef} from 'react';
+import {createContext, useContext, useRef} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 
 export const TOUCH_TARGET = 48;
+
+/** True inside a card that is being swiped, where lifting the thumb is not a tap. */
+export const SwipingContext = createContext(false);
 
 /**
  * The base of every control: large enough for a gloved thumb, and dimmed while pressed.
@@ -9,9 +12,10 @@ export const TOUCH_TARGET = 48;
  */
 export function Touchable({onPress, disabled, style, ...props}) {
   const isBusy = useRef(false);
+  const isSwiping = useContext(SwipingContext);
 
   function press() {
-    if (isBusy.current) {
+    if (isBusy.current || isSwiping) {
       return;
     }
     const work = onPress();

@@ -28,7 +28,8 @@ export function control(page, name) {
       page.getByRole(role).filter({has: page.getByText(name, {exact: true})}),
     ])
     .reduce((any, locator) => any.or(locator))
-    .last();
+    .last()
+    .describe(`the control ${name}`);
 }
 
 /** Text on the screen in front. The screens behind it stay in the page, hidden. */
