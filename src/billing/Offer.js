@@ -2,12 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../components/Button.js';
 import {Column} from '../components/Layout.js';
+import {Notice} from '../components/Notice.js';
 import {Screen} from '../components/Screen.js';
 import {Text} from '../components/Text.js';
-import {CheckoutNotice} from './CheckoutNotice.js';
+import {CheckoutDialog} from './CheckoutDialog.js';
 import {LegalLinks} from './LegalLinks.js';
 import {PaidTools} from './PaidTools.js';
 import {PlanChoice} from './PlanChoice.js';
+import {useEntitlementRefresh} from './useAccess.js';
 import {useCheckout} from './useCheckout.js';
 import {usePlans} from './usePlans.js';
 
@@ -28,38 +30,52 @@ function BuyButton({plan, ...props}) {
 export function Offer() {
   const {t} = useTranslation();
   const {plans, loadPlans} = usePlans();
-  const {action, outcome, buy, restore} = useCheckout();
+  const {action, outcome, buy, restore, dismiss} = useCheckout();
   const [chosenPlan, setChosenPlan] = useState(null);
   const plan = chosenPlan ?? plans?.[0];
   const isWaiting = outcome === 'waiting';
 
-  const footer = (plan || outcome) && (
+  // She may have paid since the phone last had a signal, and must not be asked to pay twice.
+  const refreshEntitlement = useEntitlementRefresh();
+
+  function askStoreAgain() {
+    refreshEntitlement();
+    loadPlans();
+  }
+
+  const footer = plan && (
     <>
-      <CheckoutNotice action={action} outcome={outcome} onRetry={action === 'buy' ? () => buy(plan) : restore} />
-      {plan && (
-        <BuyButton plan={plan} loading={isWaiting && action === 'buy'} disabled={isWaiting} onPress={() => buy(plan)} />
-      )}
+      {outcome === 'cancelled' && <Notice text={t('billing.cancelled')} />}
+      <BuyButton plan={plan} loading={isWaiting && action === 'buy'} disabled={isWaiting} onPress={() => buy(plan)} />
     </>
   );
 
   return (
-    <Screen footer={footer}>
-      <Text variant="heading">{t('billing.pitch')}</Text>
-      <PaidTools />
-      <PlanChoice plans={plans} value={plan} onChange={setChosenPlan} onRetry={loadPlans} />
-      <Text variant="small" tone="muted">
-        {t('billing.renewal')}
-      </Text>
-      <Column gap={0}>
-        <Button
-          kind="outlined"
-          label={t('billing.restore')}
-          loading={isWaiting && action === 'restore'}
-          disabled={isWaiting}
-          onPress={restore}
-        />
-        <LegalLinks />
-      </Column>
-    </Screen>
+    <>
+      <Screen footer={footer}>
+        <Text variant="heading">{t('billing.pitch')}</Text>
+        <PaidTools />
+        <PlanChoice plans={plans} value={plan} onChange={setChosenPlan} onRetry={askStoreAgain} />
+        <Text variant="small" tone="muted">
+          {t('billing.renewal')}
+        </Text>
+        <Column gap={0}>
+          <Button
+            kind="outlined"
+            label={t('billing.restore')}
+            loading={isWaiting && action === 'restore'}
+            disabled={isWaiting}
+            onPress={restore}
+          />
+          <LegalLinks />
+        </Column>
+      </Screen>
+      <CheckoutDialog
+        action={action}
+        outcome={outcome}
+        onRetry={action === 'buy' ? () => buy(plan) : restore}
+        onClose={dismiss}
+      />
+    </>
   );
 }

@@ -16,7 +16,7 @@ export function useHasAccess() {
   return hasAccess(useEntitlement(), useNow(MINUTE_MS));
 }
 
-/** Asks the store now, and each time that she returns to the app. */
+/** Asks the store now, and each time that she returns to the app. Returns a function that asks again. */
 export function useEntitlementRefresh() {
   const {billing} = useServices();
   const {entitlement} = useStores();
@@ -26,4 +26,5 @@ export function useEntitlementRefresh() {
 
   useEffect(refresh, [refresh]);
   useOnForeground(refresh);
+  return refresh;
 }

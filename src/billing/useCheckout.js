@@ -8,11 +8,13 @@ import {withTimeout} from './withTimeout.js';
 // She may be typing a password into the store's own sheet. An answer that comes later than this is still kept.
 export const CHECKOUT_TIMEOUT_MS = MINUTE_MS;
 
+const NO_ATTEMPT = {action: null, outcome: null};
+
 /** `action` is what she last tried, 'buy' or 'restore', and `outcome` is how it ended, or 'waiting'. */
 export function useCheckout() {
   const {billing} = useServices();
   const {entitlement} = useStores();
-  const [attempt, setAttempt] = useState({action: null, outcome: null});
+  const [attempt, setAttempt] = useState(NO_ATTEMPT);
 
   async function follow(action, work) {
     setAttempt({action, outcome: 'waiting'});
@@ -24,5 +26,6 @@ export function useCheckout() {
     ...attempt,
     buy: (plan) => follow('buy', buyPlan(billing, entitlement, plan.id)),
     restore: () => follow('restore', restorePurchase(billing, entitlement)),
+    dismiss: () => setAttempt(NO_ATTEMPT),
   };
 }
