@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import {edgeAge} from './ageBands.js';
 import {BUNDLED_ANALYTES} from './analytes.js';
 import {flagResult} from './flag.js';
+import {unitNamed} from './labUnits.js';
 import {limitsIn} from './limits.js';
 import {parseResult} from './typedResult.js';
-import {unitNamed} from './labUnits.js';
 
 const WOMAN = {age: {value: 40, unit: 'years'}, sex: 'f'};
 const MAN = {...WOMAN, sex: 'm'};
