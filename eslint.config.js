@@ -9,7 +9,18 @@ const RUNS_ON_PHONE = ['index.js', 'src/**', 'common/**'];
 const NATIVE_ONLY_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',
+  '@react-native-community/netinfo',
+  '@react-native-clipboard/clipboard',
+  '@notifee/react-native',
+  'react-native-device-info',
+  'react-native-file-access',
+  'react-native-html-to-pdf',
+  'react-native-image-picker',
   'react-native-keychain',
+  'react-native-nitro-image',
+  'react-native-passkey',
+  'react-native-share',
+  'react-native-vision-camera',
 ];
 
 const BROWSER_GLOBALS_ON_PHONE = [

@@ -3,8 +3,18 @@ import {createFakeBilling} from '../dev/fakeBilling.js';
 import {TypedDatePicker} from '../dev/standIns/TypedDatePicker.js';
 import {STORED_KINDS} from '../src/app/storedKinds.js';
 import {createDatabase} from '../src/storage/database.js';
+import {createTestCamera} from './standIns/camera.js';
+import {createTestClipboard} from './standIns/clipboard.js';
 import {createClock} from './standIns/clock.js';
+import {createTestKeepAwake} from './standIns/keepAwake.js';
 import {createMemorySecrets, createMemoryStorage} from './standIns/memoryStorage.js';
+import {createTestMetronome} from './standIns/metronome.js';
+import {createTestNetwork} from './standIns/network.js';
+import {createTestNotifications} from './standIns/notifications.js';
+import {createTestPasskeys} from './standIns/passkeys.js';
+import {createTestPhotos} from './standIns/photos.js';
+import {createTestRhythmModel} from './standIns/rhythmModel.js';
+import {createTestSharing} from './standIns/sharing.js';
 
 /** The services of a phone that Penlight was just installed on. */
 export function createPhone(services = {}) {
@@ -14,6 +24,16 @@ export function createPhone(services = {}) {
     storage,
     secrets: createMemorySecrets(),
     billing: createFakeBilling({clock, storage}),
+    network: createTestNetwork(),
+    passkeys: createTestPasskeys(),
+    notifications: createTestNotifications({clock}),
+    sharing: createTestSharing(),
+    metronome: createTestMetronome(),
+    keepAwake: createTestKeepAwake(),
+    camera: createTestCamera(),
+    photos: createTestPhotos(),
+    rhythmModel: createTestRhythmModel(),
+    clipboard: createTestClipboard(),
     DatePicker: TypedDatePicker,
     ...services,
   };

@@ -8,6 +8,7 @@ const TRANSPILED = [
   'src',
   'dev',
   'node_modules/react-native-gesture-handler',
+  'node_modules/react-native-markdown-display',
   'node_modules/react-native-sortables',
 ].map((folder) => path.join(root, folder));
 

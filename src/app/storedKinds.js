@@ -5,6 +5,11 @@ const HER_OWN = {encrypted: false};
 export const STORED_KINDS = {
   slots: PATIENT_DATA,
   shift: PATIENT_DATA,
+  doses: PATIENT_DATA,
+  recentDoses: PATIENT_DATA,
+  codes: PATIENT_DATA,
+  carePlans: PATIENT_DATA,
+  noteDrafts: PATIENT_DATA,
 
   thisPhone: HER_OWN,
   profile: HER_OWN,
@@ -12,6 +17,14 @@ export const STORED_KINDS = {
   tiles: HER_OWN,
   templates: HER_OWN,
   recents: HER_OWN,
+  sync: HER_OWN,
+  licenses: HER_OWN,
+  certifications: HER_OWN,
+  ceEntries: HER_OWN,
+  rhythmResults: HER_OWN,
+  stars: HER_OWN,
+  audits: HER_OWN,
+  studyProgress: HER_OWN,
 };
 
 export const NEEDED_AT_LAUNCH = ['thisPhone', 'profile', 'entitlement', 'tiles', 'recents'];

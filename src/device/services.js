@@ -1,7 +1,17 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
 import {storeBilling} from '../billing/storeBilling.js';
+import {createCamera} from './camera.js';
 import {DatePicker} from './DatePicker.js';
+import {createKeepAwake} from './keepAwake.js';
 import {keychainSecrets} from './keychainSecrets.js';
+import {createMetronome} from './metronome.js';
+import {createNetwork} from './network.js';
+import {createNotifications} from './notifications.js';
+import {createPasskeys} from './passkeys.js';
+import {createPhotos} from './photos.js';
+import {createRhythmModel} from './rhythmModel.js';
+import {createSharing} from './sharing.js';
 
 export function createDeviceServices() {
   return {
@@ -10,6 +20,16 @@ export function createDeviceServices() {
     storage: createAsyncStorage('penlight'),
     secrets: keychainSecrets,
     billing: storeBilling,
+    network: createNetwork(),
+    passkeys: createPasskeys(),
+    notifications: createNotifications(),
+    sharing: createSharing(),
+    metronome: createMetronome(),
+    keepAwake: createKeepAwake(),
+    camera: createCamera(),
+    photos: createPhotos(),
+    rhythmModel: createRhythmModel(),
+    clipboard: {copy: (text) => Clipboard.setString(text)},
     DatePicker,
   };
 }

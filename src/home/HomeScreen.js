@@ -1,9 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {AccountBanner} from '../account/AccountBanner.js';
+import {AlarmBanner} from '../alarms/AlarmBanner.js';
 import {useEntitlementRefresh} from '../billing/useAccess.js';
+import {RunningCodeBanner} from '../codeCards/RunningCodeBanner.js';
 import {EmptyState} from '../components/EmptyState.js';
 import {Screen} from '../components/Screen.js';
 import {Text} from '../components/Text.js';
+import {CredentialAlerts} from '../credentials/CredentialAlerts.js';
 import {HomeHeader} from './HomeHeader.js';
 import {TileGrid} from './TileGrid.js';
 import {useTiles} from './useTiles.js';
@@ -16,6 +20,10 @@ export function HomeScreen({navigation}) {
 
   return (
     <Screen header={<HomeHeader />}>
+      <RunningCodeBanner />
+      <AlarmBanner />
+      <CredentialAlerts />
+      <AccountBanner />
       {shownTiles.length > 0 ? (
         <TileGrid tiles={shownTiles} />
       ) : (

@@ -1,0 +1,3 @@
+export function AlarmKeeper() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CredentialAlerts() {
+  return null;
+}

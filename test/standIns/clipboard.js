@@ -1,0 +1,8 @@
+export function createTestClipboard() {
+  return {
+    text: '',
+    copy(text) {
+      this.text = text;
+    },
+  };
+}
