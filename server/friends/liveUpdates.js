@@ -1,0 +1,3 @@
+export function createLiveUpdates() {
+  return {attach() {}, closeSession() {}, closeUser() {}, async close() {}};
+}

@@ -1,0 +1,13 @@
+/** Thrown to answer `{error: code, message, ...details}` with this status. */
+export class Refusal extends Error {
+  constructor(status, code, message, details = {}) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export function notSignedIn() {
+  return new Refusal(401, 'notSignedIn', 'Sign in to do this.');
+}

@@ -1,0 +1,40 @@
+import {notSignedIn, Refusal} from './Refusal.js';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export function refuseUnknownRoute() {
+  throw new Refusal(404, 'notFound', 'The server has no such route.');
+}
+
+function asRefusal(error) {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error instanceof URIError) {
+    return new Refusal(400, 'badRequest', 'The path has a broken % escape.');
+  }
+  // Her other phone deleted the account while this call was under way.
+  if (error.code === FOREIGN_KEY_VIOLATION && error.detail?.endsWith('table "users".')) {
+    return notSignedIn();
+  }
+  return null;
+}
+
+export function answerErrors({logger}) {
+  return (error, request, response, _next) => {
+    const refusal = asRefusal(error);
+    if (!refusal) {
+      logger.error({error, route: request.route?.path}, 'request failed');
+    }
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    const {status, code, message, details} =
+      refusal ?? new Refusal(500, 'serverError', 'The server failed. Try again.');
+    if (details.retryAfterSeconds) {
+      response.set('Retry-After', details.retryAfterSeconds);
+    }
+    response.status(status).json({error: code, message, ...details});
+  };
+}

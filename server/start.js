@@ -1,0 +1,30 @@
+// The production entry: `npm start`.
+import {once} from 'node:events';
+import {createServer} from './createServer.js';
+import {migrate} from './database.js';
+import {createLogger} from './logger.js';
+import {createServices} from './services.js';
+import {readSettings} from './settings.js';
+
+const logger = createLogger();
+
+async function serve() {
+  const settings = readSettings(process.env);
+  await migrate(settings.DATABASE_URL, logger);
+  const services = createServices(settings, logger);
+  const server = createServer(services).listen(settings.PORT, settings.LISTEN_HOST);
+  const toldToStop = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await once(server, 'listening');
+  logger.info({port: server.address().port}, 'listening');
+
+  await toldToStop;
+  await server.stop();
+  await services.pool.end();
+  logger.info('stopped');
+}
+
+serve().catch((error) => {
+  // No request is involved here, so the message is safe to show.
+  logger.fatal({error}, `The server can't run: ${error.message || error.code}`);
+  process.exit(1);
+});
