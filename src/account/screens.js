@@ -1,1 +1,3 @@
-export const accountScreens = [];
+export const accountScreens = [
+  {name: 'SignIn', title: 'signIn.title', load: () => require('./SignInScreen.js').SignInScreen},
+];

@@ -1,4 +1,7 @@
 import {useEffect, useState} from 'react';
+import {createApi} from '../api/api.js';
+import {createSession} from '../api/session.js';
+import {ApiContext} from '../api/useApi.js';
 import {ErrorBoundary} from '../components/ErrorBoundary.js';
 import {StorageGate} from '../components/StorageGate.js';
 import {ServicesContext} from '../services/useServices.js';
@@ -11,6 +14,12 @@ import {UiProviders} from './UiProviders.js';
 
 export function App({services}) {
   const [database] = useState(() => createDatabase(services, STORED_KINDS));
+  const [api] = useState(() =>
+    createApi({
+      network: services.network,
+      session: createSession({secrets: services.secrets, thisPhone: database.stores.thisPhone}),
+    }),
+  );
 
   useEffect(() => {
     database.open();
@@ -19,14 +28,16 @@ export function App({services}) {
   return (
     <ServicesContext value={services}>
       <DatabaseContext value={database}>
-        <UiProviders>
-          <ErrorBoundary>
-            <StorageGate kinds={NEEDED_AT_LAUNCH}>
-              <Navigation />
-            </StorageGate>
-          </ErrorBoundary>
-          <FailedSaveDialog />
-        </UiProviders>
+        <ApiContext value={api}>
+          <UiProviders>
+            <ErrorBoundary>
+              <StorageGate kinds={NEEDED_AT_LAUNCH}>
+                <Navigation />
+              </StorageGate>
+            </ErrorBoundary>
+            <FailedSaveDialog />
+          </UiProviders>
+        </ApiContext>
       </DatabaseContext>
     </ServicesContext>
   );

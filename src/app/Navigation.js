@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
+import {AlarmKeeper} from '../alarms/AlarmKeeper.js';
 import {PaidGate} from '../billing/PaidGate.js';
 import {ErrorBoundary} from '../components/ErrorBoundary.js';
 import {IconButton} from '../components/IconButton.js';
@@ -55,6 +56,7 @@ export function Navigation() {
           <Stack.Screen key={name} name={name} getComponent={load} options={{title: t(title), ...options}} />
         ))}
       </Stack.Navigator>
+      <AlarmKeeper />
     </NavigationContainer>
   );
 }

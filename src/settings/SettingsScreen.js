@@ -1,4 +1,6 @@
+import {SubscriptionSection} from '../billing/SubscriptionSection.js';
 import {Screen} from '../components/Screen.js';
+import {CeExportSection} from '../credentials/CeExportSection.js';
 import {AboutSection} from './AboutSection.js';
 import {ProfileSection} from './ProfileSection.js';
 import {UnitsSection} from './UnitsSection.js';
@@ -9,6 +11,8 @@ export function SettingsScreen() {
     <Screen>
       <ProfileSection />
       <UnitsSection />
+      <SubscriptionSection />
+      <CeExportSection />
       <AboutSection />
     </Screen>
   );
