@@ -60,6 +60,26 @@ describe('iOS', () => {
     expect(read(`ios/Penlight/${name}.swift`)).toContain(`class ${name}: UIResponder, UIWindowSceneDelegate`);
   });
 
+  test.each(['NSCameraUsageDescription', 'NSFaceIDUsageDescription', 'NSPhotoLibraryUsageDescription'])(
+    '%s says why Penlight asks',
+    (key) => {
+      expect(infoPlist).toMatch(new RegExp(`<key>${key}</key>\\s*<string>Penlight .+</string>`));
+    },
+  );
+
+  test('the metronome may sound while the phone is locked', () => {
+    expect(between(infoPlist, '<key>UIBackgroundModes</key>', '</array>')).toContain('<string>audio</string>');
+  });
+
+  test('debug and release builds are both signed with the entitlements', () => {
+    const named = captures(read('ios/Penlight.xcodeproj/project.pbxproj'), /CODE_SIGN_ENTITLEMENTS = (.+);/g);
+    expect(named).toEqual(['Penlight/Penlight.entitlements', 'Penlight/Penlight.entitlements']);
+  });
+
+  test('an alarm may pass through Focus', () => {
+    expect(read('ios/Penlight/Penlight.entitlements')).toMatch(/usernotifications\.time-sensitive<\/key>\s*<true\/>/);
+  });
+
   test('the icon has no alpha channel, which the App Store refuses', () => {
     const png = readFileSync('ios/Penlight/Images.xcassets/AppIcon.appiconset/AppIcon.png');
     expect(png[PNG_COLOUR_TYPE_OFFSET]).toBe(PNG_RGB_WITHOUT_ALPHA);
@@ -83,8 +103,49 @@ describe('Android', () => {
     expect(excluded).toEqual(['database', 'external', 'file', 'root', 'sharedpref']);
   });
 
+  test('the app registers its own native modules', () => {
+    expect(read(`${KOTLIN_SOURCES}/MainApplication.kt`)).toContain('+ PenlightPackage()');
+  });
+
+  test('the notification icon is all white, as the status bar needs', () => {
+    const colours = captures(read(`${ANDROID_MAIN}/res/drawable/ic_notification.xml`), /Color="(.+)"/g);
+    expect(new Set(colours)).toEqual(new Set(['#ffffff']));
+  });
+
+  test('the attribution library is left out', () => {
+    expect(read('android/build.gradle')).toContain('exclude group: "com.android.installreferrer"');
+  });
+
   test('Gradle packs the folder that holds the fonts', () => {
     expect(read('android/app/build.gradle')).toContain('assets.srcDir "../../assets"');
+  });
+});
+
+describe.each(['Billing', 'DeviceLock', 'KeepAwake', 'Metronome'])('the %s module', (name) => {
+  const kotlin = read(`${KOTLIN_SOURCES}/${name}Module.kt`);
+  const swift = read(`ios/Penlight/Penlight${name}.swift`);
+  const exported = between(read('ios/Penlight/PenlightModules.m'), `RCT_EXTERN_MODULE(Penlight${name},`, '@end');
+  // A selector as its parts: `start:(double)rate` is ['start'].
+  const selectors = exported
+    .split('RCT_EXTERN_METHOD(')
+    .slice(1)
+    .map((method) => method.match(/^\w+|\w+(?=:)/g))
+    .sort();
+
+  test('is registered on Android under the name that it has on iOS', () => {
+    expect(kotlin).toContain(`const val NAME = "Penlight${name}"`);
+    expect(read(`${KOTLIN_SOURCES}/PenlightPackage.kt`)).toContain(`${name}Module.NAME to ::${name}Module`);
+  });
+
+  test('has the same methods on both phones', () => {
+    expect(captures(kotlin, /@ReactMethod\s+fun (\w+)/g)).toEqual(selectors.map(([method]) => method));
+  });
+
+  test('exports the selectors that its Swift class implements', () => {
+    const implemented = captures(swift, /@objc func (\w+\([^)]*\))/g).map((method) =>
+      method.match(/^\w+|(?<=,\s+)\w+(?=:)/g),
+    );
+    expect(selectors).toEqual(implemented);
   });
 });
 
