@@ -27,3 +27,8 @@ export function accessEndsAt({status, periodEnd, accessUntil}) {
 export function hasAccess(entitlement, now) {
   return PAID_TIERS.includes(entitlement?.tier) && now < accessEndsAt(entitlement);
 }
+
+/** The one that gives access for longest or, among ended ones, ended last. Undefined for an empty list. */
+export function longestLasting(entitlements) {
+  return [...entitlements].sort((a, b) => accessEndsAt(b) - accessEndsAt(a) || b.periodEnd - a.periodEnd)[0];
+}
