@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {searchByName} from '../../common/searchByName.js';
 import panels from '../../json/labPanels.json' with {type: 'json'};
 import {Card} from '../components/Card.js';
 import {EmptyState} from '../components/EmptyState.js';
@@ -9,7 +10,6 @@ import {ListScreen} from '../components/ListScreen.js';
 import {SearchField} from '../components/SearchField.js';
 import {AgeAndSexCard} from './AgeAndSexCard.js';
 import {AnalyteCard} from './AnalyteCard.js';
-import {searchLabs} from './searchLabs.js';
 import {useAnalytes} from './useAnalytes.js';
 
 function PanelCard({panel}) {
@@ -39,7 +39,7 @@ export function LabsScreen() {
     <ListScreen
       header={<SearchField label={t('labs.search')} value={query} onChangeText={setQuery} />}
       gap={8}
-      data={query.trim() ? searchLabs([...panels, ...Object.values(analytes)], query) : panels}
+      data={query.trim() ? searchByName([...panels, ...Object.values(analytes)], query) : panels}
       renderItem={renderCard}
       ListHeaderComponent={AgeAndSexCard}
       ListEmptyComponent={<EmptyState icon="magnify" text={t('labs.noMatch')} />}

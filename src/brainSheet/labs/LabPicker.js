@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {searchByName} from '../../../common/searchByName.js';
 import {Row} from '../../components/Layout.js';
 import {ListCard} from '../../components/ListCard.js';
 import {ListRow} from '../../components/ListRow.js';
@@ -7,7 +8,6 @@ import {Notice} from '../../components/Notice.js';
 import {SearchField} from '../../components/SearchField.js';
 import {Section} from '../../components/Section.js';
 import {Tile} from '../../components/Tile.js';
-import {searchLabs} from '../../labs/searchLabs.js';
 import {useAnalytes} from '../../labs/useAnalytes.js';
 
 const ON_EVERY_UNIT = [
@@ -51,7 +51,7 @@ function CommonLabs({slot, onPick}) {
 
 function Matches({query, onPick}) {
   const {t} = useTranslation();
-  const matches = searchLabs(Object.values(useAnalytes()), query).slice(0, MOST_MATCHES);
+  const matches = searchByName(Object.values(useAnalytes()), query).slice(0, MOST_MATCHES);
   if (matches.length === 0) {
     return <Notice text={t('labs.noMatch')} />;
   }

@@ -1,5 +1,5 @@
-/** Analytes or panels whose name, short name or alias matches, best first: "K" finds potassium before the kinases. */
-export function searchLabs(items, query) {
+/** The items whose name, short name or alias matches, best first: "K" finds potassium before the kinases. */
+export function searchByName(items, query) {
   const wanted = wordsOf(query);
   if (wanted.length === 0) {
     return [];

@@ -1,5 +1,5 @@
+import {searchByName} from '../../common/searchByName.js';
 import {BUNDLED_ANALYTES} from './analytes.js';
-import {searchLabs} from './searchLabs.js';
 
 const analytes = Object.values(BUNDLED_ANALYTES);
 
@@ -15,9 +15,9 @@ test.each([
   ['PTT', 'aptt'],
   ['dilantin', 'phenytoin'],
 ])('"%s" finds %s first', (query, id) => {
-  expect(searchLabs(analytes, query)[0].id).toBe(id);
+  expect(searchByName(analytes, query)[0].id).toBe(id);
 });
 
 test.each(['', ' ( ', 'zzz'])('"%s" finds nothing', (query) => {
-  expect(searchLabs(analytes, query)).toEqual([]);
+  expect(searchByName(analytes, query)).toEqual([]);
 });
