@@ -1,5 +1,8 @@
 const PATIENT_DATA = {encrypted: true};
 const HER_OWN = {encrypted: false};
+const PER_ACCOUNT = {...HER_OWN, perAccount: true};
+// Each of these also has its schema in common/sync/kinds.js.
+const SYNCED = {...PER_ACCOUNT, synced: true};
 
 /** Every kind of record on the phone. To change a released kind's shape, add to its `migrations`. */
 export const STORED_KINDS = {
@@ -12,16 +15,16 @@ export const STORED_KINDS = {
   noteDrafts: PATIENT_DATA,
 
   thisPhone: HER_OWN,
-  profile: HER_OWN,
+  profile: SYNCED,
   entitlement: HER_OWN,
-  tiles: HER_OWN,
-  templates: HER_OWN,
+  tiles: SYNCED,
+  templates: SYNCED,
   recents: HER_OWN,
-  sync: HER_OWN,
-  licenses: HER_OWN,
-  certifications: HER_OWN,
-  ceEntries: HER_OWN,
-  rhythmResults: HER_OWN,
+  sync: PER_ACCOUNT,
+  licenses: SYNCED,
+  certifications: SYNCED,
+  ceEntries: SYNCED,
+  rhythmResults: SYNCED,
   stars: HER_OWN,
   audits: HER_OWN,
   studyProgress: HER_OWN,
