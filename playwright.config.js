@@ -1,8 +1,10 @@
 import {defineConfig} from '@playwright/test';
 import which from 'which';
+import {inboxCommand, PREVIEW_COMMAND} from './dev/commands.js';
+import {LOOPBACK} from './dev/ports.js';
+import {JOURNEY_PORTS} from './test/e2e/ports.js';
 
-// Not the port of `npm run dev`, so that both can run at once.
-const port = process.env.PREVIEW_PORT ?? '8090';
+const port = String(JOURNEY_PORTS.preview);
 const baseURL = `http://localhost:${port}`;
 
 export default defineConfig({
@@ -21,10 +23,9 @@ export default defineConfig({
       args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
     },
   },
-  webServer: {
-    command: 'webpack serve --config web/webpack.config.js --no-live-reload',
-    env: {PREVIEW_PORT: port},
-    url: baseURL,
-    timeout: 300_000,
-  },
+  globalSetup: './test/e2e/globalSetup.js',
+  webServer: [
+    {command: `${PREVIEW_COMMAND} --no-live-reload`, env: {PREVIEW_PORT: port}, url: baseURL, timeout: 300_000},
+    {command: inboxCommand(JOURNEY_PORTS), url: `http://${LOOPBACK}:${JOURNEY_PORTS.inbox}/healthz`},
+  ],
 });

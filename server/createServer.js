@@ -1,14 +1,16 @@
 import http from 'node:http';
-import {SECOND_MS} from '../common/time.js';
+import {MINUTE_MS, SECOND_MS} from '../common/time.js';
 import {createApp} from './app.js';
 import {createBackground} from './background.js';
 import {createLiveUpdates} from './friends/liveUpdates.js';
+import {sweepExpired} from './sweepExpired.js';
 
 // Longer than a load balancer's usual 60 s, so that it never reuses a connection that we are closing.
 const KEEP_ALIVE_MS = 65 * SECOND_MS;
 // The app gives up on a call after this long.
 const DRAIN_MS = 10 * SECOND_MS;
 const IDLE_CHECK_MS = 50;
+const SWEEP_MS = 10 * MINUTE_MS;
 
 async function drain(server) {
   const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
@@ -27,6 +29,7 @@ export function createServer(services) {
     createApp({...services, background, liveUpdates}),
   );
   liveUpdates.attach(server);
+  background.every('sweep expired rows', SWEEP_MS, () => sweepExpired(services));
 
   async function stop() {
     await Promise.all([drain(server), liveUpdates.close()]);

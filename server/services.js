@@ -1,3 +1,4 @@
+import {createStores} from './billing/stores.js';
 import {createPool} from './database.js';
 import {createMailer} from './mailer.js';
 
@@ -9,5 +10,6 @@ export function createServices(settings, logger) {
     clock: {now: () => Date.now()},
     pool: createPool(settings.DATABASE_URL, logger),
     mailer: createMailer(settings),
+    stores: createStores(settings),
   };
 }

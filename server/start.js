@@ -5,6 +5,7 @@ import {migrate} from './database.js';
 import {createLogger} from './logger.js';
 import {createServices} from './services.js';
 import {readSettings} from './settings.js';
+import {toldToStop} from './toldToStop.js';
 
 const logger = createLogger();
 
@@ -13,11 +14,11 @@ async function serve() {
   await migrate(settings.DATABASE_URL, logger);
   const services = createServices(settings, logger);
   const server = createServer(services).listen(settings.PORT, settings.LISTEN_HOST);
-  const toldToStop = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const stopSignal = toldToStop();
   await once(server, 'listening');
   logger.info({port: server.address().port}, 'listening');
 
-  await toldToStop;
+  await stopSignal;
   await server.stop();
   await services.pool.end();
   logger.info('stopped');

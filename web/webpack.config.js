@@ -1,6 +1,7 @@
 import path from 'node:path';
 import HtmlWebpackPlugin from 'html-webpack-plugin';
 import webpack from 'webpack';
+import {LOOPBACK, PORTS} from '../dev/ports.js';
 
 const root = path.resolve(import.meta.dirname, '..');
 
@@ -47,5 +48,20 @@ export default {
   plugins: [new HtmlWebpackPlugin({template: './web/index.html'}), new webpack.DefinePlugin({__DEV__: true})],
   // Paper and its icons try optional packages that we don't install.
   ignoreWarnings: [/Can't resolve '(.*MaterialCommunityIcons|expo-font|@react-native-vector-icons\/get-image)'/],
-  devServer: {host: 'localhost', port: process.env.PREVIEW_PORT ?? 8080, static: false, hot: false},
+  devServer: {
+    host: 'localhost',
+    port: PORTS.preview,
+    static: false,
+    hot: false,
+    // A phone has no same-origin rule, so the server sends no CORS headers.
+    proxy: [
+      {
+        context: ['/api/'],
+        target: `http://${LOOPBACK}:${PORTS.api}`,
+        pathRewrite: {'^/api': ''},
+        ws: true,
+        logLevel: 'silent',
+      },
+    ],
+  },
 };

@@ -42,3 +42,8 @@ export async function createDatabaseIfMissing(databaseUrl) {
     await createDatabase(databaseUrl);
   }
 }
+
+/** Leaves out the address, which holds a password. */
+export function describeUnreachable(error) {
+  return `PostgreSQL can't be reached at DATABASE_URL (${error.message || error.code})`;
+}

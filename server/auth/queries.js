@@ -35,3 +35,29 @@ export async function extendSession(database, id, expiresAt) {
 export async function deleteSession(database, id) {
   await database.query('DELETE FROM sessions WHERE id = $1', [id]);
 }
+
+export async function replaceCode(database, {email, salt, codeHash, expiresAt}) {
+  await database.query(
+    `INSERT INTO sign_in_codes (email, salt, code_hash, expires_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (email) DO UPDATE SET salt = $2, code_hash = $3, expires_at = $4, tries = 0`,
+    [email, salt, codeHash, new Date(expiresAt)],
+  );
+}
+
+/** Counts the try in the statement that reads the code, so tries that arrive together can't share one. */
+export async function takeTry(database, {email, maxTries, now}) {
+  const {rows} = await database.query(
+    `UPDATE sign_in_codes SET tries = tries + 1
+     WHERE email = $1 AND tries < $2 AND expires_at > $3
+     RETURNING salt, code_hash AS "codeHash", tries`,
+    [email, maxTries, new Date(now)],
+  );
+  return rows[0];
+}
+
+/** False if another call used the code first. */
+export async function deleteCode(database, {email, codeHash}) {
+  const sql = 'DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2';
+  const {rowCount} = await database.query(sql, [email, codeHash]);
+  return rowCount === 1;
+}

@@ -2,20 +2,46 @@ import {test as base, expect} from '@playwright/test';
 
 export {expect};
 
-/** Collects what the page throws or logs as an error. */
-export function watchForErrors(page) {
-  const errors = [];
+/** A browser logs each refused or unanswered call as an error. To the app they are ordinary. */
+function isAboutApiCall(message) {
+  const text = message.text();
+  return (
+    (text.startsWith('Failed to load resource') && message.location().url.includes('/api/')) ||
+    /^WebSocket connection to '[^']*\/api\//.test(text)
+  );
+}
+
+/** Collects what the page throws or logs as an error, and each call that crashes in the server. */
+export function watchForErrors(page, errors = []) {
   page.on('pageerror', (error) => errors.push(error.message));
-  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  page.on(
+    'console',
+    (message) => message.type() === 'error' && !isAboutApiCall(message) && errors.push(message.text()),
+  );
+  page.on('response', (response) => response.status() === 500 && errors.push(`500 from ${response.url()}`));
   return errors;
 }
 
-/** A journey starts on a new install, and fails on any error in the page. */
+/** A journey starts on a new install, and fails on any error in the page. `openPhone()` gives another phone. */
 export const test = base.extend({
   page: async ({page}, runJourney) => {
     const errors = watchForErrors(page);
     await page.goto('/');
     await runJourney(page);
+    expect(errors).toEqual([]);
+  },
+
+  openPhone: async ({browser}, runJourney) => {
+    const phones = [];
+    const errors = [];
+    await runJourney(async () => {
+      const phone = await browser.newPage();
+      phones.push(phone);
+      watchForErrors(phone, errors);
+      await phone.goto('/');
+      return phone;
+    });
+    await Promise.all(phones.map((phone) => phone.close()));
     expect(errors).toEqual([]);
   },
 });

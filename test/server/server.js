@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {upsertUser} from '../../server/auth/queries.js';
 import {startSession} from '../../server/auth/sessions.js';
@@ -8,6 +7,7 @@ import {createServices} from '../../server/services.js';
 import {readSettings} from '../../server/settings.js';
 import {createClient} from './client.js';
 import {createTestDatabase} from './database.js';
+import {newEmail} from './mail.js';
 
 // Mail is caught before it would be sent there.
 const MAIL_SETTINGS = {SMTP_URL: 'smtp://mail.invalid', MAIL_FROM: 'penlight@example.com'};
@@ -15,10 +15,6 @@ const MAIL_SETTINGS = {SMTP_URL: 'smtp://mail.invalid', MAIL_FROM: 'penlight@exa
 function createStoppedClock() {
   let time = Date.now();
   return {now: () => time, set: (newTime) => (time = newTime), advance: (ms) => (time += ms)};
-}
-
-export function newEmail() {
-  return `nurse-${randomUUID()}@example.com`;
 }
 
 /** The real server on a free port, with a database of its own unless it is given another copy's `databaseUrl`. */

@@ -1,0 +1,14 @@
+import {randomBytes} from 'node:crypto';
+
+/** An address that no other test has used. */
+export function newEmail() {
+  return `nurse-${randomBytes(5).toString('hex')}@example.com`;
+}
+
+export function codeIn(mail) {
+  return mail.text.match(/\b\d{6}\b/)[0];
+}
+
+export function anotherCode(code) {
+  return code === '000000' ? '000001' : '000000';
+}
