@@ -1,6 +1,8 @@
-import dayjs from 'dayjs';
+import {v4 as uuid} from 'uuid';
 import {TRIAL_DAYS} from '../common/entitlement.js';
 import {DAY_MS} from '../common/time.js';
+import {fetchAccountEntitlement, sendPurchase} from '../src/billing/billingApi.js';
+import {toEntitlement} from './fakeSubscription.js';
 
 const STORAGE_KEY = 'fakeBilling/subscription';
 
@@ -9,24 +11,12 @@ const PLANS = [
   {id: 'monthly', period: 'month', price: '$4.99'},
 ];
 
-function periodEndAfter(time, {period, firstChargeAt}) {
-  let periodEnd = firstChargeAt;
-  while (periodEnd <= time) {
-    periodEnd = dayjs(periodEnd).add(1, period).valueOf();
-  }
-  return periodEnd;
-}
-
-function toEntitlement(subscription, now) {
-  const {firstChargeAt, canceledAt} = subscription;
-  const periodEnd = periodEndAfter(canceledAt ?? now, subscription);
-  const tier = now < firstChargeAt ? 'trial' : 'pro';
-  const entitlement = {tier, periodEnd, accessUntil: periodEnd, trialUsed: true};
-
-  if (!canceledAt) {
-    return {...entitlement, status: tier === 'trial' ? 'trialing' : 'active'};
-  }
-  return now < periodEnd ? {...entitlement, status: 'canceled'} : {...entitlement, tier: 'free', status: 'expired'};
+/** Null when there is no dev server to ask, so that the offline preview can still subscribe. */
+function askDevServer(buyer, subscription) {
+  const asking = subscription
+    ? sendPurchase(buyer, 'dev', JSON.stringify(subscription))
+    : fetchAccountEntitlement(buyer);
+  return asking.catch(() => null);
 }
 
 /** The Billing interface on a store that charges nobody. Unless scripted, a purchase succeeds and then renews. */
@@ -53,30 +43,31 @@ export function createFakeBilling({clock, storage}) {
     return storage.setMany({[STORAGE_KEY]: JSON.stringify(subscription)});
   }
 
-  async function getPlans() {
+  async function getPlans(buyer) {
     await reachStore();
-    const trialDays = (await readSubscription()) ? 0 : TRIAL_DAYS;
+    const trialDays = buyer?.known?.trialUsed || (await readSubscription()) ? 0 : TRIAL_DAYS;
     return PLANS.map((plan) => ({...plan, trialDays}));
   }
 
-  async function getEntitlement() {
+  async function getEntitlement(buyer) {
     await reachStore();
     const subscription = await readSubscription();
-    return subscription && toEntitlement(subscription, clock.now());
+    const fromServer = buyer?.userId && (await askDevServer(buyer, subscription));
+    return fromServer ?? (subscription && toEntitlement(subscription, clock.now()));
   }
 
-  async function subscribe(planId) {
-    const {period, trialDays} = (await getPlans()).find((plan) => plan.id === planId);
-    await writeSubscription({period, firstChargeAt: clock.now() + trialDays * DAY_MS});
+  async function subscribe(planId, buyer) {
+    const {period, trialDays} = (await getPlans(buyer)).find((plan) => plan.id === planId);
+    await writeSubscription({id: uuid(), period, firstChargeAt: clock.now() + trialDays * DAY_MS});
   }
 
-  async function purchase(planId) {
+  async function purchase(planId, buyer) {
     await reachStore();
     const outcome = outcomes.shift() ?? 'success';
     switch (outcome) {
       case 'success':
-        await subscribe(planId);
-        return {outcome, entitlement: await getEntitlement()};
+        await subscribe(planId, buyer);
+        return {outcome, entitlement: await getEntitlement(buyer)};
       case 'pending':
         pendingPlanId = planId;
         return {outcome};
@@ -92,6 +83,7 @@ export function createFakeBilling({clock, storage}) {
     purchase,
     restore: getEntitlement,
     getEntitlement,
+    onChange: () => () => {},
 
     /** Sets how the next purchases end: 'success', 'cancelled', 'pending' or 'failure'. */
     script(...nextOutcomes) {

@@ -4,7 +4,7 @@ import {Text} from '../components/Text.js';
 
 const WORTH_A_RETRY = ['failed', 'timedOut'];
 // The offer gives way as soon as she has access, so "restored" shows only for a subscription that has ended.
-const EXPLAINED = [...WORTH_A_RETRY, 'pending', 'restored', 'nothingToRestore', 'notSaved'];
+const EXPLAINED = [...WORTH_A_RETRY, 'pending', 'unconfirmed', 'restored', 'nothingToRestore', 'notSaved'];
 
 /** Says why a purchase or a restore unlocked nothing. */
 export function CheckoutDialog({action, outcome, onRetry, onClose}) {

@@ -9,9 +9,9 @@ import {CheckoutDialog} from './CheckoutDialog.js';
 import {LegalLinks} from './LegalLinks.js';
 import {PaidTools} from './PaidTools.js';
 import {PlanChoice} from './PlanChoice.js';
-import {useEntitlementRefresh} from './useAccess.js';
 import {useCheckout} from './useCheckout.js';
 import {usePlans} from './usePlans.js';
+import {useSubscription} from './useSubscription.js';
 
 function BuyButton({plan, ...props}) {
   const {t} = useTranslation();
@@ -29,17 +29,15 @@ function BuyButton({plan, ...props}) {
 
 export function Offer() {
   const {t} = useTranslation();
+  const {refresh} = useSubscription();
   const {plans, loadPlans} = usePlans();
   const {action, outcome, buy, restore, dismiss} = useCheckout();
   const [chosenPlan, setChosenPlan] = useState(null);
-  const plan = chosenPlan ?? plans?.[0];
+  const plan = plans?.find(({id}) => id === chosenPlan?.id) ?? plans?.[0];
   const isWaiting = outcome === 'waiting';
 
-  // She may have paid since the phone last had a signal, and must not be asked to pay twice.
-  const refreshEntitlement = useEntitlementRefresh();
-
   function askStoreAgain() {
-    refreshEntitlement();
+    refresh();
     loadPlans();
   }
 

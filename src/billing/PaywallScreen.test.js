@@ -31,7 +31,7 @@ test('she buys the plan that she chose', async () => {
   const {billing} = await openPaywall();
   jest.spyOn(billing, 'purchase');
   await tap('Monthly', 'Start free trial');
-  expect(billing.purchase.mock.calls).toEqual([['monthly']]);
+  expect(billing.purchase.mock.calls).toEqual([['monthly', expect.anything()]]);
 });
 
 test('a started trial says when it ends', async () => {

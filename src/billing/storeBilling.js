@@ -1,17 +1,13 @@
-import {TurboModuleRegistry} from 'react-native';
+import {NativeEventEmitter, Platform, TurboModuleRegistry} from 'react-native';
+import {createBilling} from './createBilling.js';
 
-function nativeBilling() {
-  return TurboModuleRegistry.getEnforcing('PenlightBilling');
+const store = TurboModuleRegistry.getEnforcing('PenlightBilling');
+
+/** Calls back when the App Store renews, refunds or approves a purchase. Google Play is asked on each return instead. */
+function onChange(listener) {
+  const emitter = Platform.OS === 'ios' ? new NativeEventEmitter(store) : null;
+  const subscription = emitter?.addListener('PenlightPurchasesChanged', listener);
+  return () => subscription?.remove();
 }
 
-/** The Billing interface, on the App Store or Google Play. Each call rejects if the store fails. */
-export const storeBilling = {
-  /** A list of {id, period: 'month' | 'year', price, trialDays}. `trialDays` is 0 once she has had her trial. */
-  getPlans: async () => nativeBilling().getPlans(),
-  /** {outcome: 'success', entitlement}, {outcome: 'cancelled'} or {outcome: 'pending'}. */
-  purchase: async (planId) => nativeBilling().purchase(planId),
-  /** As getEntitlement, but the store may ask her to sign in, so call it only on a tap. */
-  restore: async () => nativeBilling().restore(),
-  /** {tier, status, periodEnd, accessUntil, trialUsed}, or null if the store knows of no purchase. */
-  getEntitlement: async () => nativeBilling().getEntitlement(),
-};
+export const storeBilling = {...createBilling(Platform.select({ios: 'apple', android: 'google'}), store), onChange};

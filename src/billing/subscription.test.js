@@ -1,41 +1,65 @@
 import {openStores, setUpPhone} from '../../test/phone.js';
-import {buyPlan, ENTITLEMENT_ID, refreshEntitlement, restorePurchase} from './subscription.js';
+import {createSubscription, ENTITLEMENT_ID} from './subscription.js';
 
-async function setUpSubscriber() {
+const SIGNED_OUT = {isSignedIn: false};
+const ENDED = {tier: 'free', status: 'expired', periodEnd: 1};
+
+async function setUpSubscriber(session = SIGNED_OUT, entitlement = {}) {
   const phone = await setUpPhone();
-  return {...phone, records: (await openStores(phone)).entitlement};
+  const records = (await openStores(phone)).entitlement;
+  await records.merge(ENTITLEMENT_ID, entitlement);
+  const subscription = createSubscription({billing: phone.billing, records, session});
+  return {...phone, subscription, known: () => records.get(ENTITLEMENT_ID)};
 }
 
-test.each([refreshEntitlement, restorePurchase])(
-  '%p erases nothing when the store knows of no purchase',
-  async (ask) => {
-    const {billing, records} = await setUpSubscriber();
-    await ask(billing, records);
-    expect(records.get(ENTITLEMENT_ID)).toMatchObject({tier: 'pro', status: 'active'});
-  },
-);
+test.each(['refresh', 'restore'])('%s erases nothing when the store knows of no purchase', async (ask) => {
+  const {subscription, known} = await setUpSubscriber();
+  await subscription[ask]();
+  expect(known()).toMatchObject({tier: 'pro', status: 'active'});
+});
 
 test('the last known entitlement stays when the store fails', async () => {
-  const {billing, records} = await setUpSubscriber();
+  const {billing, subscription, known} = await setUpSubscriber();
   billing.setConnection('offline');
-  await refreshEntitlement(billing, records);
-  expect(records.get(ENTITLEMENT_ID)).toMatchObject({tier: 'pro', status: 'active'});
+  await subscription.refresh();
+  expect(known()).toMatchObject({tier: 'pro', status: 'active'});
 });
 
 test('an unchanged entitlement is not written again', async () => {
-  const {billing, records, storage} = await setUpSubscriber();
-  await buyPlan(billing, records, 'annual');
+  const {subscription, storage} = await setUpSubscriber();
+  await subscription.buy('annual');
   jest.spyOn(storage, 'setMany');
-  await refreshEntitlement(billing, records);
+  await subscription.refresh();
   expect(storage.setMany).not.toHaveBeenCalled();
 });
 
 test('a slow refresh does not undo a purchase made meanwhile', async () => {
-  const {billing, records} = await setUpSubscriber();
+  const {billing, subscription, known} = await setUpSubscriber(SIGNED_OUT, ENDED);
   let answer;
-  const refreshing = refreshEntitlement({getEntitlement: () => new Promise((resolve) => (answer = resolve))}, records);
-  await buyPlan(billing, records, 'annual');
-  answer({tier: 'free', status: 'expired'});
+  billing.getEntitlement = () => new Promise((resolve) => (answer = resolve));
+  const refreshing = subscription.refresh();
+  await subscription.buy('annual');
+  answer(ENDED);
   await refreshing;
-  expect(records.get(ENTITLEMENT_ID)).toMatchObject({status: 'trialing'});
+  expect(known()).toMatchObject({status: 'active'});
+});
+
+test("an account's entitlement leaves the phone when she signs out", async () => {
+  const {subscription, known} = await setUpSubscriber(SIGNED_OUT, {userId: 'her', isFromAccount: true});
+  await subscription.refresh();
+  expect(known()).toBeUndefined();
+});
+
+test("the phone's own purchase stays when she signs out", async () => {
+  const {subscription, known} = await setUpSubscriber(SIGNED_OUT, {userId: 'her', isFromAccount: false});
+  await subscription.refresh();
+  expect(known()).toMatchObject({status: 'active'});
+});
+
+test("an expired session does not cost her the account's entitlement", async () => {
+  const expired = {isSignedIn: false, userId: 'her'};
+  const {billing, subscription, known} = await setUpSubscriber(expired, {userId: 'her', isFromAccount: true});
+  billing.getEntitlement = async () => ENDED;
+  await subscription.refresh();
+  expect(known()).toMatchObject({status: 'active'});
 });

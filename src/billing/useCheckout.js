@@ -1,8 +1,6 @@
 import {useState} from 'react';
 import {MINUTE_MS} from '../../common/time.js';
-import {useServices} from '../services/useServices.js';
-import {useStores} from '../storage/useStores.js';
-import {buyPlan, restorePurchase} from './subscription.js';
+import {useSubscription} from './useSubscription.js';
 import {withTimeout} from './withTimeout.js';
 
 // She may be typing a password into the store's own sheet. An answer that comes later than this is still kept.
@@ -12,8 +10,7 @@ const NO_ATTEMPT = {action: null, outcome: null};
 
 /** `action` is what she last tried, 'buy' or 'restore', and `outcome` is how it ended, or 'waiting'. */
 export function useCheckout() {
-  const {billing} = useServices();
-  const {entitlement} = useStores();
+  const subscription = useSubscription();
   const [attempt, setAttempt] = useState(NO_ATTEMPT);
 
   async function follow(action, work) {
@@ -24,8 +21,8 @@ export function useCheckout() {
 
   return {
     ...attempt,
-    buy: (plan) => follow('buy', buyPlan(billing, entitlement, plan.id)),
-    restore: () => follow('restore', restorePurchase(billing, entitlement)),
+    buy: (plan) => follow('buy', subscription.buy(plan.id)),
+    restore: () => follow('restore', subscription.restore()),
     dismiss: () => setAttempt(NO_ATTEMPT),
   };
 }
