@@ -1,3 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useOnForeground} from '../services/useOnForeground.js';
+import {useServices} from '../services/useServices.js';
+import {useStores} from '../storage/useStores.js';
+import {keepAlarms} from './keepAlarms.js';
+import {useAlarmStatus} from './useAlarmStatus.js';
+
+/** Sets the alarms at launch, on return to the app and after each edit, and opens what a tapped one is for. */
 export function AlarmKeeper() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const stores = useStores();
+
+  useEffect(() => {
+    const {refresh, stop} = keepAlarms({stores, services, t, onStatus: useAlarmStatus.setState});
+    useAlarmStatus.setState({...useAlarmStatus.getInitialState(), refresh});
+    return stop;
+  }, [stores, services, t]);
+  useOnForeground(useAlarmStatus((status) => status.refresh));
+
+  useEffect(
+    () => services.notifications.onTap(({screen, params}) => navigation.navigate(screen, params)),
+    [services, navigation],
+  );
+
   return null;
 }

@@ -1,1 +1,3 @@
-export const alarmsScreens = [];
+export const alarmsScreens = [
+  {name: 'Alarms', title: 'alarms.title', load: () => require('./AlarmsScreen.js').AlarmsScreen},
+];

@@ -6,9 +6,9 @@ import {EmptyState} from '../components/EmptyState.js';
 import {Row} from '../components/Layout.js';
 import {ListScreen} from '../components/ListScreen.js';
 import {TitleBar} from '../components/TitleBar.js';
+import {useEndShift} from '../patients/useEndShift.js';
 import {useSlotIds} from '../patients/useSlots.js';
 import {PatientCard} from './PatientCard.js';
-import {useEndShift} from './useEndShift.js';
 
 function renderCard({item: slotId}) {
   return <PatientCard slotId={slotId} />;
@@ -34,7 +34,7 @@ export function SheetListScreen({navigation}) {
         ListFooterComponent={
           slotIds.length > 0 && (
             <Row>
-              <Button kind="outlined" icon="exit-run" label={t('brainSheet.endShift')} onPress={endShift} />
+              <Button kind="outlined" icon="exit-run" label={t('shift.end')} onPress={endShift} />
             </Row>
           )
         }

@@ -1,24 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
-import {useHasAccess} from '../billing/useAccess.js';
+import {useEntitlement, useHasAccess} from '../billing/useAccess.js';
 import {useStores} from '../storage/useStores.js';
 import {HomeTile} from './HomeTile.js';
-import {isTileLocked} from './tileLayout.js';
+import {isSheet, isTileLocked} from './tileLayout.js';
 
 const GAP = 12;
 // With less room than this at normal text size, two columns would break a title in the middle of a word.
 const TWO_COLUMN_WIDTH = 300;
 
 // Sheets that couldn't be read may still be there, and she needs the reason, not a paywall.
-function mayHoldPatients({status, records}) {
-  return status !== 'ready' || Object.keys(records).length > 0;
+function mayHoldPatients({status, records}, entitlement) {
+  return status !== 'ready' || Object.values(records).some((slot) => isSheet(slot, entitlement));
 }
 
 export function TileGrid({tiles}) {
   const navigation = useNavigation();
   const hasAccess = useHasAccess();
-  const hasPatients = useStore(useStores().slots, mayHoldPatients);
+  const entitlement = useEntitlement();
+  const hasPatients = useStore(useStores().slots, (slots) => mayHoldPatients(slots, entitlement));
   const {width, fontScale} = useWindowDimensions();
   const hasTwoColumns = width / fontScale >= TWO_COLUMN_WIDTH;
 

@@ -1,3 +1,1 @@
-export function createTestNotifications() {
-  return {};
-}
+export {createMemoryNotifications as createTestNotifications} from '../../dev/standIns/memoryNotifications.js';

@@ -1,3 +1,5 @@
 export function createTestSharing() {
-  return {};
+  const shared = [];
+  const share = async (file) => shared.push(file);
+  return {shared, shareText: share, sharePdf: share};
 }

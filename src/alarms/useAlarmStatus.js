@@ -1,0 +1,12 @@
+import {create} from 'zustand';
+
+/** How the phone's alarms stand. AlarmKeeper writes it, and hands in `refresh`, which checks them again. */
+export const useAlarmStatus = create(() => ({
+  permission: 'granted',
+  setUntil: {dose: null, credential: null},
+  count: 0,
+  isInUse: false,
+  hasFailed: false,
+  areDosesUnread: false,
+  refresh: async () => {},
+}));

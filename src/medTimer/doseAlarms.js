@@ -1,0 +1,44 @@
+import {cooldownEndsAt, openReassessments, snoozeEndsAt} from './doses.js';
+import {comingDueTimes, startOfMinute} from './schedule.js';
+
+function timesToRing(dose, now, count) {
+  return {
+    due: comingDueTimes(dose, now, count),
+    reassess: openReassessments(dose).map(({reassessAt}) => reassessAt),
+    prnFree: [cooldownEndsAt(dose)],
+    snoozed: [snoozeEndsAt(dose)],
+  };
+}
+
+function sharedAlarm({at, reasons, doseIds}) {
+  const [reason] = reasons;
+  return {
+    key: 'doses',
+    at,
+    wording: doseIds.size > 1 || reasons.size > 1 ? 'medTimer.alarms.several' : `medTimer.alarms.${reason}`,
+    opens: {screen: 'Doses', params: {doseIds: [...doseIds].sort()}},
+  };
+}
+
+/** The next `count` alarms for these doses, soonest first. All that falls in one minute shares an alarm. */
+export function doseAlarms(doses, now, count) {
+  const byMinute = new Map();
+
+  function ring(at, reason, doseId) {
+    const minute = byMinute.get(at) ?? {at, reasons: new Set(), doseIds: new Set()};
+    minute.reasons.add(reason);
+    minute.doseIds.add(doseId);
+    byMinute.set(at, minute);
+  }
+
+  for (const dose of doses) {
+    for (const [reason, times] of Object.entries(timesToRing(dose, now, count))) {
+      times.filter((time) => time !== null).forEach((time) => ring(startOfMinute(time), reason, dose.id));
+    }
+  }
+  return [...byMinute.values()]
+    .filter(({at}) => at > now)
+    .sort((a, b) => a.at - b.at)
+    .slice(0, count)
+    .map(sharedAlarm);
+}

@@ -1,0 +1,104 @@
+import {readFields} from '../../common/readFields.js';
+import {give, refusalToGive} from './doseEdits.js';
+import {durationEntry, readDuration} from './duration.js';
+import {likelyDueTime} from './schedule.js';
+
+export const MOST_DRUG_LENGTH = 80;
+
+const UNUSED = {value: null};
+
+/** The part of the form that a recent drug fills in. `timing` is 'once', 'every', 'times' or 'prn'. */
+export function orderEntry({drugName, kind, repeat, prnIntervalMin, reassessMin}) {
+  const scheduledTiming = (repeat?.everyMin && 'every') || (repeat?.times && 'times') || 'once';
+  return {
+    drugName,
+    timing: kind === 'prn' ? 'prn' : scheduledTiming,
+    interval: durationEntry(prnIntervalMin ?? repeat?.everyMin ?? null, 'h'),
+    times: repeat?.times ?? [],
+    reassess: durationEntry(reassessMin, 'min'),
+  };
+}
+
+/** What the dose form holds. A `slotId` of undefined means that she hasn't chosen yet. */
+export function doseEntry(dose) {
+  return {...orderEntry(dose), slotId: dose.slotId, room: '', dueAt: dose.dueAt, lastGivenAt: null};
+}
+
+/** A dose at set times starts at one of them, so changing the times chooses its start again. */
+export function changedEntry(entry, fields, now) {
+  const changed = {...entry, ...fields};
+  if (changed.timing !== 'times' || (entry.timing === 'times' && changed.times === entry.times)) {
+    return changed;
+  }
+  return {...changed, dueAt: changed.times.length > 0 ? likelyDueTime(changed.times, now) : null};
+}
+
+function tidyName(drugName) {
+  return drugName.trim().replace(/\s+/g, ' ');
+}
+
+export function isSameDrug(name, otherName) {
+  return tidyName(name).toLowerCase() === tidyName(otherName).toLowerCase();
+}
+
+function readDrug({drugName, slotId, timing}, otherDoses) {
+  if (tidyName(drugName) === '') {
+    return {error: 'medTimer.errors.drug'};
+  }
+  // A second card for the same PRN would know nothing of the first one's cooldown.
+  const isTwin = (other) => other.kind === 'prn' && other.slotId === slotId && isSameDrug(other.drugName, drugName);
+  const isListed = timing === 'prn' && slotId !== null && otherDoses.some(isTwin);
+  return isListed ? {error: 'medTimer.errors.prnListed'} : {value: tidyName(drugName)};
+}
+
+function readInterval({timing, interval}) {
+  if (timing !== 'prn' && timing !== 'every') {
+    return UNUSED;
+  }
+  return interval.text.trim() === '' ? {error: 'medTimer.errors.interval'} : readDuration(interval);
+}
+
+function readDueAt({timing, dueAt, times}) {
+  if (timing === 'prn') {
+    return UNUSED;
+  }
+  const isMissing = dueAt === null || (timing === 'times' && times.length === 0);
+  return isMissing ? {error: 'medTimer.errors.time'} : {value: dueAt};
+}
+
+function readLastGiven({timing, lastGivenAt}, dose, now) {
+  if (timing !== 'prn' || lastGivenAt === null) {
+    return UNUSED;
+  }
+  return refusalToGive(dose, lastGivenAt, now) ?? {value: lastGivenAt};
+}
+
+/** Returns the `dose` with the entry written over it, or `errors` by field. */
+export function readDose(entry, dose, {allDoses, now}) {
+  const {values, errors} = readFields({
+    drugName: readDrug(
+      entry,
+      allDoses.filter(({id}) => id !== dose.id),
+    ),
+    slotId: entry.slotId === undefined ? {error: 'medTimer.errors.patient'} : {value: entry.slotId},
+    interval: readInterval(entry),
+    dueAt: readDueAt(entry),
+    lastGivenAt: readLastGiven(entry, dose, now),
+    reassessMin: entry.reassess.text.trim() === '' ? UNUSED : readDuration(entry.reassess),
+  });
+  if (errors) {
+    return {errors};
+  }
+
+  const {interval, lastGivenAt, ...fields} = values;
+  const isPrn = entry.timing === 'prn';
+  const repeats = {every: {everyMin: interval}, times: {times: [...entry.times].sort((a, b) => a - b)}};
+  const ordered = {
+    ...dose,
+    ...fields,
+    kind: isPrn ? 'prn' : 'scheduled',
+    repeat: repeats[entry.timing] ?? null,
+    prnIntervalMin: isPrn ? interval : null,
+  };
+  return {dose: lastGivenAt === null ? ordered : give(ordered, lastGivenAt)};
+}
