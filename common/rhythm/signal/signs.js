@@ -1,0 +1,36 @@
+// The yes-or-no signs that a nurse looks for, from a strip's features. The rules and the findings share them.
+
+export function isRegular({meanChange, shortestGap, longestGap}) {
+  return meanChange < 0.08 && longestGap - shortestGap < 0.25;
+}
+
+export function isWide({qrsMs}) {
+  return qrsMs >= 120;
+}
+
+/** Most beats have the same P wave at the same distance. */
+export function hasPWaves({pShare, pClarity, steadyPrShare}) {
+  return pShare >= 0.7 && pClarity >= 2 && steadyPrShare >= 0.4;
+}
+
+/** The P waves stand so far out of the noise that one which is missing or out of place can be believed. */
+function hasClearPWaves({pClarity}) {
+  return pClarity >= 6;
+}
+
+export function hasVaryingPr(features) {
+  return hasClearPWaves(features) && features.steadyPrShare < 0.7;
+}
+
+export function hasExtraPWaves({extraPsPerBeat, extraPClarity, marchingShare}) {
+  return extraPsPerBeat >= 0.5 && extraPClarity >= 5 && marchingShare >= 0.7;
+}
+
+/** A gap long enough to hide a dropped beat, and not the one that follows a PVC. */
+export function hasPause({ownGapRange, emptyEnd, longestGap}) {
+  return ownGapRange >= 1.55 || emptyEnd >= 1.5 || longestGap >= 1.9;
+}
+
+export function hasFastOddRun({fastOddRun}) {
+  return fastOddRun >= 3;
+}

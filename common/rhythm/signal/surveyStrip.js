@@ -1,0 +1,27 @@
+import {cleanTrace} from './cleanTrace.js';
+import {samplesIn} from './filters.js';
+import {findBeats} from './findBeats.js';
+import {findPWaves} from './pWaves.js';
+import {differences, median} from './statistics.js';
+import {findTypicalBeat} from './typicalBeat.js';
+import {findWaves} from './waveEdges.js';
+
+// A QRS that the end of the strip cuts through would pass for one of another shape.
+const END_MARGIN = samplesIn(60);
+
+/**
+ * Finds the beats and their waves. Places and gaps are in samples of the cleaned `trace`.
+ * With fewer than two beats there is no rhythm to survey, and `beats` is empty.
+ */
+export function surveyStrip(signal) {
+  const trace = cleanTrace(signal);
+  const found = findBeats(trace).filter(({at}) => at > END_MARGIN && at < trace.length - END_MARGIN);
+  if (found.length < 2) {
+    return {trace, beats: []};
+  }
+  const {samples: typical, beats} = findTypicalBeat(trace, found);
+  const gaps = differences(beats.map((beat) => beat.at));
+  const gap = Math.round(median(gaps));
+  const strip = {trace, beats, gaps, gap, typical, waves: findWaves(typical, gap)};
+  return {...strip, pWaves: findPWaves(strip)};
+}
