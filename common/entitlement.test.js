@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {hasAccess} from './entitlement.js';
+import {hasAccess, longestLasting} from './entitlement.js';
 import {DAY_MS} from './time.js';
 
 const PERIOD_END = Date.UTC(2027, 1, 1);
@@ -54,4 +54,10 @@ test('access that has ended never comes back by waiting', () => {
       expect(hasAccess(pro(fields), now + wait)).toBe(false);
     }),
   );
+});
+
+test('a running month outlasts a refunded year', () => {
+  const refunded = {tier: 'free', status: 'expired', periodEnd: 365 * DAY_MS};
+  const running = {tier: 'pro', status: 'active', periodEnd: 30 * DAY_MS};
+  expect(longestLasting([refunded, running])).toBe(running);
 });
