@@ -1,3 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../components/Card.js';
+import {Icon} from '../components/Icon.js';
+import {Column, Row} from '../components/Layout.js';
+import {Text} from '../components/Text.js';
+import {useNow} from '../services/useNow.js';
+import {TICK_MS} from './Clock.js';
+import {formatClock} from './clocks.js';
+import {useRunningCodes} from './useCodes.js';
+
+function Elapsed({since}) {
+  return <Text>{formatClock(useNow(TICK_MS) - since)}</Text>;
+}
+
+/** The way back to each code that is still running. */
 export function RunningCodeBanner() {
-  return null;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return useRunningCodes().map(({id, cardId, title, startedAt}) => (
+    <Card
+      key={id}
+      tone="critical"
+      aria-label={t('codeCards.return', {title})}
+      onPress={() => navigation.navigate('CodeCard', {cardId})}
+    >
+      <Row gap={12}>
+        <Icon name="heart-flash" tone="critical" />
+        <Column fill gap={0}>
+          <Text variant="strong" tone="critical">
+            {t('codeCards.running', {title})}
+          </Text>
+          <Elapsed since={startedAt} />
+        </Column>
+        <Icon name="chevron-right" tone="critical" />
+      </Row>
+    </Card>
+  ));
 }

@@ -1,3 +1,5 @@
+import {TurboModuleRegistry} from 'react-native';
+
 export function createKeepAwake() {
-  return {};
+  return {set: (isOn) => TurboModuleRegistry.getEnforcing('PenlightKeepAwake').setKeepAwake(isOn)};
 }

@@ -1,3 +1,8 @@
 export function createTestKeepAwake() {
-  return {};
+  return {
+    isOn: false,
+    set(isOn) {
+      this.isOn = isOn;
+    },
+  };
 }

@@ -1,3 +1,12 @@
+/** `beatsPerMinute` is null while it is silent. */
 export function createTestMetronome() {
-  return {};
+  return {
+    beatsPerMinute: null,
+    start(beatsPerMinute) {
+      this.beatsPerMinute = beatsPerMinute;
+    },
+    stop() {
+      this.beatsPerMinute = null;
+    },
+  };
 }

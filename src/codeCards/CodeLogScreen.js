@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {formatDate} from '../../common/time.js';
+import {IconButton} from '../components/IconButton.js';
+import {Column} from '../components/Layout.js';
+import {MessageScreen} from '../components/MessageScreen.js';
+import {Notice} from '../components/Notice.js';
+import {Screen} from '../components/Screen.js';
+import {useSnackbar} from '../components/Snackbar.js';
+import {Text} from '../components/Text.js';
+import {TitleBar} from '../components/TitleBar.js';
+import {useRecord, useStores} from '../storage/useStores.js';
+import {CopyLogButton, LogCard} from './LogCard.js';
+
+export function CodeLogScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {codes} = useStores();
+  const showSnackbar = useSnackbar();
+  const code = useRecord('codes', route.params.codeId);
+
+  async function deleteLog() {
+    if (await codes.remove(code.id)) {
+      navigation.goBack();
+      showSnackbar(t('common.deleted', {name: t('codeCards.log.name')}), {onUndo: () => codes.put(code)});
+    }
+  }
+
+  if (!code) {
+    const action = {label: t('common.goBack'), onPress: navigation.goBack};
+    return <MessageScreen icon="text-box-remove-outline" text={t('codeCards.log.gone')} action={action} />;
+  }
+  return (
+    <Screen footer={<CopyLogButton code={code} />}>
+      <TitleBar>
+        <IconButton icon="delete-outline" label={t('codeCards.log.delete')} onPress={deleteLog} />
+      </TitleBar>
+      <Column gap={0}>
+        <Text variant="heading">{code.title}</Text>
+        <Text tone="muted">{formatDate(code.startedAt)}</Text>
+      </Column>
+      <LogCard code={code} />
+      <Notice icon="lock-outline" text={t('codeCards.log.private')} />
+    </Screen>
+  );
+}
