@@ -1,1 +1,8 @@
-export const compatibilityScreens = [];
+export const compatibilityScreens = [
+  {
+    name: 'Compatibility',
+    title: 'compatibility.title',
+    load: () => require('./CompatibilityScreen.js').CompatibilityScreen,
+    paid: true,
+  },
+];

@@ -1,0 +1,49 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {keepUnitsAttached} from '../../common/formatDose.js';
+import {Notice} from '../components/Notice.js';
+import {checkDrips} from './checkDrips.js';
+import {EvidenceDialog} from './EvidenceDialog.js';
+import {Matrix} from './Matrix.js';
+import {PairList} from './PairList.js';
+import {PickedDrugs} from './PickedDrugs.js';
+import {summarize} from './wording.js';
+import {ownLineReason} from './ySiteDrugs.js';
+
+/** What is known about running one or more `drips` through one line. */
+export function LineCheck({drips, onRemove}) {
+  const {t} = useTranslation();
+  const [opened, setOpened] = useState(null);
+  const findings = checkDrips(drips);
+  const summary = findings.length > 0 ? summarize(findings, t) : {text: t('compatibility.pickSecond')};
+
+  function open(finding) {
+    Keyboard.dismiss();
+    setOpened(finding);
+  }
+
+  return (
+    <>
+      <Notice {...summary} text={keepUnitsAttached(summary.text)} />
+      {drips
+        .filter(({drugId}) => ownLineReason(drugId))
+        .map(({drugId, drugName}, index) => (
+          <Notice
+            key={index}
+            tone="critical"
+            title={t('compatibility.ownLine', {name: drugName})}
+            text={ownLineReason(drugId)}
+          />
+        ))}
+      <PickedDrugs drips={drips} onRemove={onRemove} />
+      {findings.length > 0 && (
+        <>
+          <Matrix drips={drips} findings={findings} onOpen={open} />
+          <PairList findings={findings} onOpen={open} />
+        </>
+      )}
+      {opened && <EvidenceDialog finding={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+}
