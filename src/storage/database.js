@@ -1,4 +1,5 @@
 import {createStore} from 'zustand';
+import {createAccountShelves} from './accountShelves.js';
 import {createRecordStore} from './recordStore.js';
 import {createShelf} from './shelf.js';
 import {createVault} from './vault.js';
@@ -7,14 +8,16 @@ import {createVault} from './vault.js';
 export function createDatabase({storage, secrets}, kinds) {
   const vault = createVault({storage, secrets});
   const plain = createShelf(storage, 'plain');
+  const accountShelves = createAccountShelves(storage);
   const failedSave = createStore(() => ({error: null}));
   const onSaveFailed = (error) => failedSave.setState({error});
 
   const stores = Object.fromEntries(
-    Object.entries(kinds).map(([kind, {encrypted = true, migrations}]) => [
-      kind,
-      createRecordStore({kind, shelf: encrypted ? vault : plain, migrations, onSaveFailed}),
-    ]),
+    Object.entries(kinds).map(([kind, {encrypted = true, perAccount, synced, migrations}]) => {
+      const phoneShelf = encrypted ? vault : plain;
+      const findShelf = perAccount ? accountShelves.findShelf : () => phoneShelf;
+      return [kind, createRecordStore({kind, findShelf, migrations, synced, onSaveFailed})];
+    }),
   );
 
   async function open() {
@@ -27,5 +30,13 @@ export function createDatabase({storage, secrets}, kinds) {
     await vault.erase().then(open, onSaveFailed);
   }
 
-  return {stores, failedSave, open, startFresh};
+  /** Puts this account's records in use. Resolves to whether another account's were set aside, and rejects if it fails. */
+  async function switchAccount(email) {
+    const hasSetAside = await accountShelves.switchTo(email);
+    const hers = Object.values(stores).filter(({kind}) => kinds[kind].perAccount);
+    await Promise.all(hers.map((store) => store.load()));
+    return hasSetAside;
+  }
+
+  return {stores, failedSave, open, startFresh, switchAccount};
 }

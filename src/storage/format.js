@@ -6,13 +6,13 @@ function currentVersion(migrations) {
   return migrations.length + 1;
 }
 
-export function toStored(record, migrations) {
-  return {version: currentVersion(migrations), record};
+export function toStored(entry, migrations) {
+  return {version: currentVersion(migrations), ...entry};
 }
 
-export function fromStored({version, record}, migrations) {
+export function fromStored({version, record, id = record.id, mark}, migrations) {
   if (version > currentVersion(migrations)) {
     throw new StorageError('tooNew');
   }
-  return migrations.slice(version - 1).reduce((older, migrate) => migrate(older), record);
+  return {id, mark, record: record && migrations.slice(version - 1).reduce((older, migrate) => migrate(older), record)};
 }

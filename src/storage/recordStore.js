@@ -1,9 +1,24 @@
-import {createStore} from 'zustand';
-import {fromStored, toStored} from './format.js';
-import {StorageError} from './StorageError.js';
+import {createEntryStore} from './entryStore.js';
+import {markEdited} from './marks.js';
 
-function byId(records, toValue = (record) => record) {
-  return Object.fromEntries(records.map((record) => [record.id, toValue(record)]));
+function localEdits(entries) {
+  return {
+    write: (records) => entries.write(records.map((record) => ({id: record.id, record}))),
+    drop: entries.erase,
+    dropAll: entries.eraseAll,
+  };
+}
+
+// A deletion is written down, so a record that is merely missing or damaged never looks like one.
+function queuedEdits(entries) {
+  function bury(doomed) {
+    return entries.write(doomed.filter(({record}) => record).map((entry) => markEdited(entry, null)));
+  }
+  return {
+    write: (records) => entries.write(records.map((record) => markEdited(entries.get(record.id), record))),
+    drop: (ids) => bury(ids.map(entries.get)),
+    dropAll: () => bury(entries.all()),
+  };
 }
 
 /**
@@ -12,48 +27,11 @@ function byId(records, toValue = (record) => record) {
  * An edit reaches the disk before it reaches the screen, so whatever she sees survives the app being killed.
  * Each edit resolves to whether it was saved, and never rejects.
  */
-export function createRecordStore({kind, shelf, migrations = [], onSaveFailed}) {
-  const store = createStore(() => ({status: 'loading', records: {}, damagedCount: 0}));
-  let lastTurn = Promise.resolve();
-
-  // One job at a time, so that each edit builds on the one before it.
-  function inTurn(job) {
-    lastTurn = lastTurn.then(job);
-    return lastTurn;
-  }
-
-  async function read() {
-    try {
-      const {values, damagedCount} = await shelf.read(kind);
-      const records = byId(values.map((stored) => fromStored(stored, migrations)));
-      store.setState({status: 'ready', records, damagedCount});
-    } catch (error) {
-      store.setState({status: error instanceof StorageError ? error.status : 'unreadable'});
-    }
-  }
-
-  function save(edit) {
-    return inTurn(async () => {
-      try {
-        if (!isReady()) {
-          throw new Error(`The stored ${kind} were not read, so they must not be written over`);
-        }
-        await edit();
-        return true;
-      } catch (error) {
-        onSaveFailed(error);
-        return false;
-      }
-    });
-  }
-
-  async function write(records) {
-    await shelf.write(
-      kind,
-      byId(records, (record) => toStored(record, migrations)),
-    );
-    store.setState((state) => ({records: {...state.records, ...byId(records)}}));
-  }
+export function createRecordStore({kind, findShelf, migrations, synced = false, onSaveFailed}) {
+  const entries = createEntryStore({kind, findShelf, migrations});
+  const {write, drop, dropAll} = synced ? queuedEdits(entries) : localEdits(entries);
+  const save = (edit) => entries.save(edit, onSaveFailed);
+  const get = (id) => entries.state.getState().records[id];
 
   async function rewrite(id, change) {
     const record = get(id);
@@ -63,26 +41,12 @@ export function createRecordStore({kind, shelf, migrations = [], onSaveFailed}) 
     }
   }
 
-  async function drop(ids) {
-    await shelf.remove(kind, ids);
-    store.setState({records: byId(all().filter((record) => !ids.includes(record.id)))});
-  }
-
-  async function dropAll() {
-    await shelf.clear(kind);
-    store.setState({records: {}, damagedCount: 0});
-  }
-
-  const isReady = () => store.getState().status === 'ready';
-  const get = (id) => store.getState().records[id];
-  const all = () => Object.values(store.getState().records);
-
   return {
-    ...store,
-    isReady,
+    ...entries.state,
+    isReady: entries.isReady,
+    load: entries.load,
     get,
-    all,
-    load: () => inTurn(read),
+    all: () => Object.values(entries.state.getState().records),
     put: (record) => save(() => write([record])),
     putMany: (records) => save(() => write(records)),
     /** Sets some fields of a record, and creates the record if there is none. */
@@ -92,5 +56,13 @@ export function createRecordStore({kind, shelf, migrations = [], onSaveFailed}) 
     remove: (id) => save(() => drop([id])),
     removeMany: (ids) => save(() => drop(ids)),
     clear: () => save(dropAll),
+
+    // The rest is for sync. It works in the background, so a write of its own that fails doesn't interrupt her.
+    kind,
+    synced,
+    getEntry: entries.get,
+    allEntries: entries.all,
+    /** Writes the entries that `choose` returns once the edits before it are saved. */
+    writeEntries: (choose) => entries.save(() => entries.write(choose())),
   };
 }
