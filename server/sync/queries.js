@@ -1,0 +1,53 @@
+export async function selectRecordsSince(database, userId, cursor, limit) {
+  const {rows} = await database.query({
+    name: 'selectRecordsSince',
+    text: `SELECT kind, id, revision, record FROM synced_records
+           WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT $3`,
+    values: [userId, cursor, limit],
+  });
+  return rows;
+}
+
+/** Makes her phones take turns until the transaction ends. False if the account is gone. */
+export async function lockAccount(client, userId) {
+  const {rowCount} = await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  return rowCount === 1;
+}
+
+export async function selectLastRevision(database, userId) {
+  const {rows} = await database.query('SELECT max(revision) FROM synced_records WHERE user_id = $1', [userId]);
+  return rows[0].max ?? 0;
+}
+
+export async function selectRecords(database, userId, wanted) {
+  const {rows} = await database.query(
+    `SELECT kind, id, revision, record, writers FROM synced_records
+     JOIN unnest($2::text[], $3::text[]) AS wanted (kind, id) USING (kind, id)
+     WHERE user_id = $1`,
+    [userId, wanted.map(({kind}) => kind), wanted.map(({id}) => id)],
+  );
+  return rows;
+}
+
+export async function upsertRecords(database, userId, rows) {
+  await database.query(
+    `INSERT INTO synced_records (user_id, kind, id, revision, record, writers)
+     SELECT $1, given.* FROM jsonb_to_recordset($2)
+       AS given (kind text, id text, revision integer, record jsonb, writers jsonb)
+     ON CONFLICT (user_id, kind, id) DO UPDATE
+       SET revision = excluded.revision, record = excluded.record, writers = excluded.writers`,
+    [userId, JSON.stringify(rows)],
+  );
+}
+
+export async function countRecords(database, userId, kinds) {
+  const {rows} = await database.query(
+    `SELECT kind, count(record)::integer FROM synced_records WHERE user_id = $1 AND kind = ANY ($2) GROUP BY kind`,
+    [userId, kinds],
+  );
+  return rows;
+}
+
+export async function updateRole(database, userId, role) {
+  await database.query('UPDATE users SET role = $2 WHERE id = $1', [userId, role]);
+}

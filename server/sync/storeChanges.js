@@ -1,0 +1,42 @@
+import {recordKey} from '../../common/sync/changes.js';
+import {SYNCED_KINDS} from '../../common/sync/kinds.js';
+import {mergeChange} from '../../common/sync/merge.js';
+import {notSignedIn, Refusal} from '../http/Refusal.js';
+import {countRecords, lockAccount, selectLastRevision, selectRecords, updateRole, upsertRecords} from './queries.js';
+
+async function refuseIfOverfull(client, userId, changed) {
+  const kinds = changed.filter(({record}) => record).map(({kind}) => kind);
+  for (const {kind, count} of await countRecords(client, userId, kinds)) {
+    const {most} = SYNCED_KINDS[kind];
+    if (count > most) {
+      throw new Refusal(409, 'tooManyRecords', `An account holds at most ${most} ${kind}.`);
+    }
+  }
+}
+
+/** Merges a phone's changes inside a transaction, and gives each of their records as the account now has it. */
+export async function storeChanges(client, userId, changes) {
+  // Under the lock revisions commit in order, so no cursor can pass one that is still being written.
+  if (!(await lockAccount(client, userId))) {
+    throw notSignedIn();
+  }
+  const lastRevision = await selectLastRevision(client, userId);
+  const storedByKey = new Map((await selectRecords(client, userId, changes)).map((row) => [recordKey(row), row]));
+
+  const rows = changes.map((change, index) => {
+    const stored = storedByKey.get(recordKey(change));
+    const merged = mergeChange(stored, change);
+    return merged === stored
+      ? stored
+      : {kind: change.kind, id: change.id, revision: lastRevision + index + 1, ...merged};
+  });
+  const changed = rows.filter(({revision}) => revision > lastRevision);
+  await upsertRecords(client, userId, changed);
+  await refuseIfOverfull(client, userId, changed);
+
+  const profile = changed.find(({kind, record}) => kind === 'profile' && record);
+  if (profile) {
+    await updateRole(client, userId, profile.record.role);
+  }
+  return rows.map(({writers, ...row}) => row);
+}
