@@ -1,8 +1,16 @@
-import {useTranslation} from 'react-i18next';
-import {Button} from '../components/Button.js';
-import {Screen} from '../components/Screen.js';
+import {useState} from 'react';
+import {CodeStep} from './CodeStep.js';
+import {EmailStep} from './EmailStep.js';
+import {useSignIn} from './useSignIn.js';
+import {useSession} from '../api/useSession.js';
 
-export function SignInScreen({navigation}) {
-  const {t} = useTranslation();
-  return <Screen footer={<Button kind="text" label={t('onboarding.useOffline')} onPress={navigation.goBack} />} />;
+export function SignInScreen() {
+  const signIn = useSignIn();
+  const [email, setEmail] = useState(useSession().email ?? '');
+
+  return signIn.sent ? (
+    <CodeStep key={signIn.sent.at} signIn={signIn} />
+  ) : (
+    <EmailStep signIn={signIn} email={email} onChangeEmail={setEmail} />
+  );
 }

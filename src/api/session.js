@@ -18,6 +18,7 @@ export function createSession({secrets, thisPhone}) {
 
   return {
     getToken,
+    getEmail: () => thisPhone.get(SESSION_ID)?.email,
     getUserId: () => (isSignedIn() ? thisPhone.get(SESSION_ID).userId : null),
 
     async start({token, userId, email}) {

@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
-import {createApi} from '../api/api.js';
-import {createSession} from '../api/session.js';
-import {ApiContext} from '../api/useApi.js';
-import {ErrorBoundary} from '../components/ErrorBoundary.js';
+import {AccountProvider} from '../account/AccountProvider.js';
 import {StorageGate} from '../components/StorageGate.js';
 import {ServicesContext} from '../services/useServices.js';
 import {createDatabase} from '../storage/database.js';
 import {DatabaseContext} from '../storage/useStores.js';
+import {SyncKeeper} from '../sync/SyncKeeper.js';
+import {CrashBoundary} from '../telemetry/CrashBoundary.js';
+import {TelemetryKeeper} from '../telemetry/TelemetryKeeper.js';
 import {FailedSaveDialog} from './FailedSaveDialog.js';
 import {Navigation} from './Navigation.js';
 import {NEEDED_AT_LAUNCH, STORED_KINDS} from './storedKinds.js';
@@ -14,12 +14,6 @@ import {UiProviders} from './UiProviders.js';
 
 export function App({services}) {
   const [database] = useState(() => createDatabase(services, STORED_KINDS));
-  const [api] = useState(() =>
-    createApi({
-      network: services.network,
-      session: createSession({secrets: services.secrets, thisPhone: database.stores.thisPhone}),
-    }),
-  );
 
   useEffect(() => {
     database.open();
@@ -28,16 +22,20 @@ export function App({services}) {
   return (
     <ServicesContext value={services}>
       <DatabaseContext value={database}>
-        <ApiContext value={api}>
+        <AccountProvider>
           <UiProviders>
-            <ErrorBoundary>
+            <CrashBoundary>
               <StorageGate kinds={NEEDED_AT_LAUNCH}>
                 <Navigation />
+                <CrashBoundary unseen>
+                  <SyncKeeper />
+                  <TelemetryKeeper />
+                </CrashBoundary>
               </StorageGate>
-            </ErrorBoundary>
+            </CrashBoundary>
             <FailedSaveDialog />
           </UiProviders>
-        </ApiContext>
+        </AccountProvider>
       </DatabaseContext>
     </ServicesContext>
   );

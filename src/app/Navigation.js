@@ -1,14 +1,15 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
+import {useAccount} from '../account/useAccount.js';
 import {AlarmKeeper} from '../alarms/AlarmKeeper.js';
 import {PaidGate} from '../billing/PaidGate.js';
-import {ErrorBoundary} from '../components/ErrorBoundary.js';
 import {IconButton} from '../components/IconButton.js';
 import {StorageGate} from '../components/StorageGate.js';
 import {useIsOnboarded} from '../onboarding/useOnboarding.js';
 import {SlotGate} from '../patients/SlotGate.js';
+import {CrashBoundary} from '../telemetry/CrashBoundary.js';
 import {SCREENS} from './screens.js';
 
 const Stack = createStackNavigator();
@@ -25,11 +26,11 @@ function renderBackButton({canGoBack, onPress}) {
 function guardScreen({route, children}) {
   const {needs = [], paid} = SCREENS.find((screen) => screen.name === route.name);
   return (
-    <ErrorBoundary>
+    <CrashBoundary screen={route.name}>
       <StorageGate kinds={needs}>
         <SlotGate slotId={route.params?.slotId}>{paid ? <PaidGate>{children}</PaidGate> : children}</SlotGate>
       </StorageGate>
-    </ErrorBoundary>
+    </CrashBoundary>
   );
 }
 
@@ -37,9 +38,12 @@ export function Navigation() {
   const {t} = useTranslation();
   const theme = useTheme();
   const isOnboarded = useIsOnboarded();
+  const {telemetry} = useAccount();
+  const container = useNavigationContainerRef();
+  const countScreen = () => telemetry.screenViewed(container.getCurrentRoute().name);
 
   return (
-    <NavigationContainer theme={theme.navigation}>
+    <NavigationContainer ref={container} theme={theme.navigation} onReady={countScreen} onStateChange={countScreen}>
       <Stack.Navigator
         initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
         screenLayout={guardScreen}

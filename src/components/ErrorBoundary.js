@@ -14,7 +14,10 @@ function Crashed({onRetry}) {
   );
 }
 
-/** Keeps a fault in one tool from taking down the rest. React offers this only to classes. */
+/**
+ * Keeps a fault in one tool from taking down the rest. React offers this only to classes.
+ * `unseen` is for background work, which has no screen to put a message on.
+ */
 export class ErrorBoundary extends Component {
   state = {hasCrashed: false};
 
@@ -22,7 +25,14 @@ export class ErrorBoundary extends Component {
     return {hasCrashed: true};
   }
 
+  componentDidCatch(error) {
+    this.props.onCrash?.(error);
+  }
+
   render() {
-    return this.state.hasCrashed ? <Crashed onRetry={() => this.setState({hasCrashed: false})} /> : this.props.children;
+    if (!this.state.hasCrashed) {
+      return this.props.children;
+    }
+    return !this.props.unseen && <Crashed onRetry={() => this.setState({hasCrashed: false})} />;
   }
 }

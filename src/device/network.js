@@ -3,10 +3,7 @@ import appConfig from '../../app.json' with {type: 'json'};
 
 export function createNetwork(apiUrl = appConfig.apiUrl) {
   // Left alone, NetInfo on iOS polls Google. Configuring it drops its listeners, so this comes before any.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.headers.has('X-Penlight-Api'),
-  });
+  NetInfo.configure({reachabilityUrl: `${apiUrl}/ping`});
 
   return {
     apiUrl,

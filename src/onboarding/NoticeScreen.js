@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '../components/Button.js';
 import {CheckRow} from '../components/CheckRow.js';
+import {Row} from '../components/Layout.js';
 import {Notice} from '../components/Notice.js';
 import {Screen} from '../components/Screen.js';
 import {EducationalNotice} from './EducationalNotice.js';
@@ -12,9 +14,10 @@ export function NoticeScreen({navigation, route}) {
   const finishOnboarding = useFinishOnboarding();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
-  async function startOffline() {
+  // Sign-in opens over Home, so however she leaves it, she is in.
+  async function start(...screens) {
     if (await finishOnboarding(route.params.role)) {
-      navigation.reset({index: 0, routes: [{name: 'Home'}]});
+      navigation.reset({index: screens.length - 1, routes: screens.map((name) => ({name}))});
     }
   }
 
@@ -23,7 +26,21 @@ export function NoticeScreen({navigation, route}) {
       footer={
         <>
           <CheckRow label={t('onboarding.acknowledge')} checked={isAcknowledged} onChange={setIsAcknowledged} />
-          <Button label={t('onboarding.useOffline')} disabled={!isAcknowledged} onPress={startOffline} />
+          <Row wrap>
+            <Button
+              kind="outlined"
+              label={t('onboarding.useOffline')}
+              disabled={!isAcknowledged}
+              onPress={() => start('Home')}
+              style={styles.choice}
+            />
+            <Button
+              label={t('signIn.title')}
+              disabled={!isAcknowledged}
+              onPress={() => start('Home', 'SignIn')}
+              style={styles.choice}
+            />
+          </Row>
         </>
       }
     >
@@ -32,3 +49,7 @@ export function NoticeScreen({navigation, route}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: {flexGrow: 1},
+});

@@ -1,6 +1,9 @@
+import {AccountSection} from '../account/AccountSection.js';
 import {SubscriptionSection} from '../billing/SubscriptionSection.js';
 import {Screen} from '../components/Screen.js';
 import {CeExportSection} from '../credentials/CeExportSection.js';
+import {SyncSection} from '../sync/SyncSection.js';
+import {TelemetrySection} from '../telemetry/TelemetrySection.js';
 import {AboutSection} from './AboutSection.js';
 import {ProfileSection} from './ProfileSection.js';
 import {UnitsSection} from './UnitsSection.js';
@@ -11,8 +14,11 @@ export function SettingsScreen() {
     <Screen>
       <ProfileSection />
       <UnitsSection />
+      <AccountSection />
       <SubscriptionSection />
+      <SyncSection />
       <CeExportSection />
+      <TelemetrySection />
       <AboutSection />
     </Screen>
   );

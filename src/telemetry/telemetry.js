@@ -1,0 +1,73 @@
+import {hasAccess} from '../../common/entitlement.js';
+import {ENTITLEMENT_ID} from '../billing/subscription.js';
+
+export const TELEMETRY_ID = 'telemetry';
+const EVENTS_PER_FLUSH = 25;
+
+/**
+ * Usage and crash events, held in memory until a flush saves and sends them.
+ * They go without her token, and not at all once she has opted out.
+ */
+export function createTelemetry({api, stores: {thisPhone, entitlement}, clock}) {
+  let held = [];
+  let screenInFront;
+  let lastFlush = Promise.resolve();
+
+  const saved = () => ({isOn: true, events: [], ...thisPhone.get(TELEMETRY_ID), id: TELEMETRY_ID});
+
+  function changeSaved(change) {
+    return thisPhone.writeEntries(() => {
+      const record = saved();
+      return record.isOn ? [{id: TELEMETRY_ID, record: {...record, events: change(record.events)}}] : [];
+    });
+  }
+
+  async function save() {
+    const events = held;
+    held = [];
+    if (events.length > 0) {
+      await changeSaved((earlier) => require('./allowlist.js').allowedEvents([...earlier, ...events]));
+    }
+  }
+
+  async function send() {
+    const {events} = saved();
+    // A refusal would only be repeated, so events are kept for nothing but a server that wasn't reached.
+    if (events.length > 0 && (await api.post('/telemetry', {events}, {token: null})).status) {
+      await changeSaved((waiting) => waiting.slice(events.length));
+    }
+  }
+
+  /** Resolves once the events are on the disk, where they outlive a crash. Sending carries on. */
+  async function flush() {
+    await save();
+    lastFlush = lastFlush.then(send);
+  }
+
+  function track(event) {
+    if (saved().isOn) {
+      const current = entitlement.get(ENTITLEMENT_ID);
+      held.push({...event, tier: hasAccess(current, clock.now()) ? current.tier : 'free'});
+    }
+  }
+
+  return {
+    flush,
+    appOpened: () => track({event: 'appOpened'}),
+
+    screenViewed(screen) {
+      if (screen !== screenInFront) {
+        screenInFront = screen;
+        track({event: 'screenViewed', screen});
+      }
+      if (held.length >= EVENTS_PER_FLUSH) {
+        flush();
+      }
+    },
+
+    crashed(error, screen = screenInFront) {
+      track({event: 'crashed', screen, errorCode: error?.name ?? 'other'});
+      return flush();
+    },
+  };
+}
