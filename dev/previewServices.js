@@ -1,6 +1,7 @@
 import {createFakeBilling} from './fakeBilling.js';
 import {browserSecrets, browserStorage} from './standIns/browserStorage.js';
 import {createPreviewCamera} from './standIns/camera.js';
+import {createPreviewCrashes} from './standIns/crashes.js';
 import {createPreviewKeepAwake} from './standIns/keepAwake.js';
 import {createPreviewMetronome} from './standIns/metronome.js';
 import {createPreviewNetwork} from './standIns/network.js';
@@ -28,6 +29,7 @@ export function createPreviewServices() {
     photos: createPreviewPhotos(),
     rhythmModel: createPreviewRhythmModel(),
     clipboard: {copy: (text) => navigator.clipboard.writeText(text)},
+    crashes: createPreviewCrashes(),
     DatePicker: TypedDatePicker,
   };
 }

@@ -6,6 +6,7 @@ import {createDatabase} from '../src/storage/database.js';
 import {createTestCamera} from './standIns/camera.js';
 import {createTestClipboard} from './standIns/clipboard.js';
 import {createClock} from './standIns/clock.js';
+import {createTestCrashes} from './standIns/crashes.js';
 import {createTestKeepAwake} from './standIns/keepAwake.js';
 import {createMemorySecrets, createMemoryStorage} from './standIns/memoryStorage.js';
 import {createTestMetronome} from './standIns/metronome.js';
@@ -34,6 +35,7 @@ export function createPhone(services = {}) {
     photos: createTestPhotos(),
     rhythmModel: createTestRhythmModel(),
     clipboard: createTestClipboard(),
+    crashes: createTestCrashes(),
     DatePicker: TypedDatePicker,
     ...services,
   };

@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {storeBilling} from '../billing/storeBilling.js';
 import {createCamera} from './camera.js';
+import {createCrashes} from './crashes.js';
 import {DatePicker} from './DatePicker.js';
 import {createKeepAwake} from './keepAwake.js';
 import {keychainSecrets} from './keychainSecrets.js';
@@ -30,6 +31,7 @@ export function createDeviceServices() {
     photos: createPhotos(),
     rhythmModel: createRhythmModel(),
     clipboard: {copy: (text) => Clipboard.setString(text)},
+    crashes: createCrashes(),
     DatePicker,
   };
 }
