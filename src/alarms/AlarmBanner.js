@@ -37,7 +37,7 @@ export function AlarmBanner({always}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const now = useServices().clock.now();
-  const {permission, setUntil, isInUse, hasFailed, areDosesUnread, refresh} = useAlarmStatus();
+  const {permission, setUntil, isInUse, hasFailed, areDosesDamaged, areDosesUnread, refresh} = useAlarmStatus();
   const wording = (name, values) => ({tone: 'caution', ...t(`alarms.${name}`, {...values, returnObjects: true})});
 
   return (
@@ -48,6 +48,7 @@ export function AlarmBanner({always}) {
       {hasFailed && permission !== 'off' && (
         <Notice {...wording('failed')} action={{label: t('alarms.setAgain'), onPress: refresh}} />
       )}
+      {areDosesDamaged && <Notice {...wording('damaged')} />}
       {areDosesUnread && (
         <Notice {...wording('unread')} action={{label: t('alarms.seeWhy'), onPress: () => navigate('MedTimer')}} />
       )}

@@ -7,6 +7,10 @@ import {useStores} from '../storage/useStores.js';
 import {keepAlarms} from './keepAlarms.js';
 import {useAlarmStatus} from './useAlarmStatus.js';
 
+function refreshAlarms() {
+  useAlarmStatus.getState().refresh();
+}
+
 /** Sets the alarms at launch, on return to the app and after each edit, and opens what a tapped one is for. */
 export function AlarmKeeper() {
   const {t} = useTranslation();
@@ -19,12 +23,14 @@ export function AlarmKeeper() {
     useAlarmStatus.setState({...useAlarmStatus.getInitialState(), refresh});
     return stop;
   }, [stores, services, t]);
-  useOnForeground(useAlarmStatus((status) => status.refresh));
+  useOnForeground(refreshAlarms);
 
-  useEffect(
-    () => services.notifications.onTap(({screen, params}) => navigation.navigate(screen, params)),
-    [services, navigation],
-  );
+  useEffect(() => {
+    return services.notifications.onTap(({screen, params}) => {
+      navigation.navigate(screen, params);
+      refreshAlarms();
+    });
+  }, [services, navigation]);
 
   return null;
 }

@@ -87,6 +87,13 @@ describe("when the vault can't be read at launch", () => {
   });
 });
 
+test('Home says so when a damaged dose loses its alarm', async () => {
+  const phone = await openWithDoses();
+  phone.storage.texts.set('vault/doses/dose-c', 'damaged');
+  await relaunch(phone);
+  expect(screen.getByText('A dose may have lost its alarm')).toBeOnTheScreen();
+});
+
 test("with more doses than the phone holds, Home says until when they're set", async () => {
   const doses = Array.from({length: 80}, (_, index) =>
     testDose({id: `${index}`, dueAt: at('11:00') + index * MINUTE_MS}),

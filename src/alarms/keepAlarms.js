@@ -34,6 +34,7 @@ export function keepAlarms({stores, services, t, onStatus}) {
       count: alarms.length,
       isInUse: alarms.length > 0 || sources.doses.length > 0,
       hasFailed: !isMatched,
+      areDosesDamaged: [stores.doses, stores.slots].some((store) => store.getState().damagedCount > 0),
       areDosesUnread: !knownKinds.includes('dose'),
     });
     askIfNeeded(alarms, permission);

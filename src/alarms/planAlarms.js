@@ -1,3 +1,4 @@
+import {codeAlarms} from '../codeCards/codeAlarms.js';
 import {credentialAlarms} from '../credentials/expiry.js';
 import {doseAlarms} from '../medTimer/doseAlarms.js';
 
@@ -26,8 +27,8 @@ function nearest(kind, alarms, {now, room}) {
  * The `alarms` that should exist, each an {id, kind, at, wording, values?, opens}.
  * Where some don't fit, `setUntil` has the time of the last one of that kind that does.
  */
-export function planAlarms({doses = [], credentials = []}, now) {
-  const code = nearest('code', [], {now, room: MOST_FOR_CODES});
+export function planAlarms({codes = [], doses = [], credentials = []}, now) {
+  const code = nearest('code', codeAlarms(codes, now), {now, room: MOST_FOR_CODES});
   const credential = nearest('credential', credentialAlarms(credentials), {now, room: MOST_FOR_CREDENTIALS});
   const room = MOST_ALARMS - MOST_FOR_CREDENTIALS - code.alarms.length;
   const dose = nearest('dose', doseAlarms(doses, now, room + 1), {now, room});

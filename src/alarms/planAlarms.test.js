@@ -2,7 +2,9 @@ import {MINUTE_MS} from '../../common/time.js';
 import {testCertification, testLicense} from '../../test/credentials.js';
 import {testDose, testPrn} from '../../test/doses.js';
 import {at} from '../../test/timeZones.js';
+import {createCode, startCode} from '../codeCards/code.js';
 import {give} from '../medTimer/doseEdits.js';
+import {openDueTimes} from '../medTimer/schedule.js';
 import {planAlarms} from './planAlarms.js';
 
 const NOW = at('10:00');
@@ -60,4 +62,19 @@ describe('with 80 doses and 9 credential alerts', () => {
 test("a full plan leaves room for the test alarm within Android's 50", () => {
   const credentials = Array.from({length: 20}, (_, index) => testCertification({id: `certification-${index}`}));
   expect(planAlarms({doses: EIGHTY_DOSES, credentials}, NOW).alarms).toHaveLength(49);
+});
+
+test('among 80 doses, a frequent repeat rings every time up to the reported limit', () => {
+  const frequent = testDose({dueAt: NOW + MINUTE_MS, repeat: {everyMin: 30}});
+  const {alarms, setUntil} = planAlarms({doses: [...EIGHTY_DOSES, frequent]}, NOW);
+  const rings = alarms.filter(({opens}) => opens.params.doseIds.includes(frequent.id));
+  expect(rings.map((alarm) => alarm.at)).toEqual(openDueTimes(frequent, setUntil.dose));
+});
+
+test('a running code takes its room from the furthest doses', () => {
+  const card = {id: 'arrest', isArrest: true, steps: [{id: 'cpr'}]};
+  const codes = [{...startCode(createCode({card}), NOW), id: 'code'}];
+  const plan = planAlarms({codes, doses: EIGHTY_DOSES}, NOW);
+  expect(timesOf(plan, 'code')[0]).toBe(at('10:02'));
+  expect(plan.alarms).toHaveLength(37);
 });

@@ -7,6 +7,7 @@ export const useAlarmStatus = create(() => ({
   count: 0,
   isInUse: false,
   hasFailed: false,
+  areDosesDamaged: false,
   areDosesUnread: false,
   refresh: async () => {},
 }));

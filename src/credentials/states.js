@@ -1,12 +1,12 @@
 import renewalRules from '../../json/renewalRules.json' with {type: 'json'};
 
-export const STATES = renewalRules.states;
+export const STATES = [...renewalRules.states].sort((a, b) => a.code.localeCompare(b.code));
 
 export function findState(code) {
   return STATES.find((state) => state.code === code);
 }
 
-/** By code or by name, with an exact code first: "mi" is Michigan before Minnesota. */
+/** By code or by name, with an exact code first: "al" is Alabama before Alaska. */
 export function searchStates(text) {
   const typed = text.trim().toLowerCase().replaceAll('.', '');
   const byCode = STATES.filter(({code}) => code.toLowerCase() === typed);

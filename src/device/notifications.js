@@ -26,10 +26,11 @@ const ROUTINE = {
 
 async function readPermission() {
   const {authorizationStatus, android, ios} = await notifee.getNotificationSettings();
-  if (authorizationStatus !== AuthorizationStatus.AUTHORIZED || (await notifee.isChannelBlocked(URGENT.channelId))) {
+  const channel = await notifee.getChannel(URGENT.channelId);
+  if (authorizationStatus !== AuthorizationStatus.AUTHORIZED || channel?.blocked) {
     return 'off';
   }
-  if (ios.sound === IOSNotificationSetting.DISABLED) {
+  if (ios.sound === IOSNotificationSetting.DISABLED || channel?.importance < AndroidImportance.DEFAULT) {
     return 'silent';
   }
   return android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
@@ -110,7 +111,7 @@ function listenForTaps() {
 /** Call it from the entry file: Android runs that, and no component, for an event in the background. */
 export function createNotifications() {
   return {
-    /** Resolves to 'granted', 'off', 'silent' (iOS) or 'inexact' (Android). */
+    /** Resolves to 'granted', 'off', 'silent' or, on Android, 'inexact'. */
     readPermission,
     requestPermission: () => notifee.requestPermission(),
     openSettings,

@@ -24,11 +24,11 @@ const ALARM = {
 };
 const PRESS = {type: EventType.PRESS, detail: {notification: {id: ALARM.id, data: {opens: JSON.stringify(OPENS)}}}};
 
-function phoneWith({authorizationStatus = 1, alarm = 1, sound = 1, isBlocked = false, initial = null} = {}) {
+function phoneWith({authorizationStatus = 1, alarm = 1, sound = 1, channel = null, initial = null} = {}) {
   Object.assign(notifee, {
     getNotificationSettings: async () => ({authorizationStatus, android: {alarm}, ios: {sound}}),
     getInitialNotification: async () => initial,
-    isChannelBlocked: async () => isBlocked,
+    getChannel: async () => channel,
     createChannel: jest.fn(),
     createTriggerNotification: jest.fn(),
     onForegroundEvent: jest.fn(),
@@ -47,7 +47,8 @@ async function setOn(notifications) {
 test.each([
   [{}, 'granted'],
   [{authorizationStatus: 0}, 'off'],
-  [{isBlocked: true}, 'off'],
+  [{channel: {blocked: true}}, 'off'],
+  [{channel: {importance: 2}}, 'silent'],
   [{sound: 0}, 'silent'],
   [{alarm: 0}, 'inexact'],
 ])('the settings %j read as %s', async (settings, permission) => {

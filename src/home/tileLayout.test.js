@@ -1,8 +1,9 @@
 import fc from 'fast-check';
+import {DAY_MS} from '../../common/time.js';
 import bundledTiles from '../../json/tiles.json' with {type: 'json'};
 import {SCREENS} from '../app/screens.js';
 import {ROLE_GROUPS} from '../onboarding/roles.js';
-import {arrangeTiles, isTileLocked, toLayout} from './tileLayout.js';
+import {arrangeTiles, isSheet, isTileLocked, toLayout} from './tileLayout.js';
 
 const SHEETS = {id: 'sheets', shownFor: ['clinician'], order: {clinician: 10, student: 30}};
 const LABS = {id: 'labs', shownFor: ['clinician', 'student'], order: {clinician: 20, student: 20}};
@@ -47,6 +48,14 @@ test('any arrangement comes back as it was saved', () => {
 
 test('a free tile is never locked', () => {
   expect(isTileLocked({paid: false}, {hasAccess: false, hasPatients: false})).toBe(false);
+});
+
+test.each([
+  ['never subscribed', false, undefined],
+  ['let her subscription lapse long before', false, {periodEnd: DAY_MS}],
+  ['lost access after making it', true, {periodEnd: 101 * DAY_MS}],
+])('for a nurse who %s, a bare slot holds Brain Sheets open: %s', (_, expected, entitlement) => {
+  expect(isSheet({isBare: true, createdAt: 100 * DAY_MS}, entitlement)).toBe(expected);
 });
 
 test.each(bundledTiles)('the $title tile opens a screen that exists', (tile) => {

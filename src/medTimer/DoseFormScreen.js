@@ -37,7 +37,7 @@ export function DoseFormScreen({route}) {
   const {errorFor, saveButton} = useSaveAttempt(errors, save);
 
   function change(fields) {
-    setEntry(changedEntry(entry, fields, now));
+    setEntry(changedEntry(entry, fields, {dose: original, now}));
   }
 
   // It has the med-surg rows, so that it opens as a sheet if she subscribes.

@@ -108,6 +108,25 @@ test('a changed interval counts from the dose already given', async () => {
   expect(screen.getByText('5 h left')).toBeOnTheScreen();
 });
 
+describe('adding a set time', () => {
+  async function addEveningTime(dose) {
+    await openApp({slots: [testSlot()], doses: [dose]});
+    await tap('Med Timer');
+    await chooseFromMenu('Actions for cefepime', 'Edit');
+    await tap('21:00', 'Save');
+  }
+
+  test("doesn't reopen the dose that she just gave", async () => {
+    await addEveningTime(give(testDose({dueAt: at('09:00'), repeat: {times: [540]}}), at('09:00')));
+    expect(screen.getByText('Due: Today 21:00')).toBeOnTheScreen();
+  });
+
+  test("doesn't drop a dose that is overdue", async () => {
+    await addEveningTime(testDose({dueAt: at('00:00'), repeat: {times: [0]}}));
+    expect(screen.getByText('Due: Today 00:00')).toBeOnTheScreen();
+  });
+});
+
 test('a double tap on Save makes one dose and one patient', async () => {
   const phone = await openForm({slots: []});
   await tap('morphine', 'New patient…', 'Now');

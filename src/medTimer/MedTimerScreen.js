@@ -5,7 +5,6 @@ import {AlarmsButton} from '../alarms/AlarmsButton.js';
 import {SetUntilNote} from '../alarms/SetUntilNote.js';
 import {useDeletePatient} from '../brainSheet/useDeletePatient.js';
 import {Button} from '../components/Button.js';
-import {DamagedNotice} from '../components/DamagedNotice.js';
 import {EmptyState} from '../components/EmptyState.js';
 import {Column, Row} from '../components/Layout.js';
 import {ListScreen} from '../components/ListScreen.js';
@@ -46,8 +45,6 @@ export function MedTimerScreen({navigation}) {
         ListHeaderComponent={
           <Column>
             <AlarmBanner always />
-            <DamagedNotice kind="slots" />
-            <DamagedNotice kind="doses" />
           </Column>
         }
         ListEmptyComponent={
@@ -62,7 +59,14 @@ export function MedTimerScreen({navigation}) {
             </Row>
           </Column>
         }
-        add={{label: t('medTimer.add'), onPress: () => navigation.navigate('DoseForm', {slotId: chosen?.id})}}
+        // Not the floating button, which would sit over a card's Mark given, where a near miss logs a dose.
+        footer={
+          <Button
+            icon="plus"
+            label={t('medTimer.add')}
+            onPress={() => navigation.navigate('DoseForm', {slotId: chosen?.id})}
+          />
+        }
       />
     </>
   );

@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Text} from 'react-native';
 import {chooseFromMenu, findControl, openApp, relaunch, setAppState, settle, tap} from '../../test/app.js';
 import {testDose, testPrn} from '../../test/doses.js';
 import {testSlot} from '../../test/patients.js';
@@ -28,6 +29,25 @@ test('a dose falls due while she watches', async () => {
   phone.clock.set(at('11:05'));
   expect(await screen.findByText('5 min ago')).toBeOnTheScreen();
   expect(await screen.findByText('Due')).toBeOnTheScreen();
+});
+
+test('a ticking countdown redraws only its own text', async () => {
+  const phone = await openTimer([testDose()]);
+  const draws = jest.spyOn(Text.prototype, 'render');
+  phone.clock.set(at('10:01'));
+  await screen.findByText('in 59 min');
+  const drawn = draws.mock.contexts.map(({props}) => props.children);
+  draws.mockRestore();
+  expect(drawn).toEqual(['in 59 min']);
+});
+
+test('a card keeps its place for a moment after Mark given', async () => {
+  await openTimer([testDose({dueAt: at('10:00')}), testDose({drugName: 'heparin'})]);
+  const drugs = () => screen.getAllByText(/^(cefepime|heparin)$/).map(({props}) => props.children);
+  fireEvent.press(await findControl('Mark given: cefepime'));
+  await settle();
+  expect(drugs()).toEqual(['cefepime', 'heparin']);
+  await waitFor(() => expect(drugs()).toEqual(['heparin', 'cefepime']));
 });
 
 test("after midnight, a dose's Today becomes Yesterday", async () => {
@@ -91,7 +111,7 @@ test('a reassessment stays, through a restart, until she clears it', async () =>
   await relaunch(phone);
   await tap('Med Timer');
   expect(screen.getByText('Reassess now')).toBeOnTheScreen();
-  await tap('Reassessed');
+  await tap('Done reassessing');
   expect(screen.queryByText('Reassess now')).toBeNull();
 });
 

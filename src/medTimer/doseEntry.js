@@ -1,7 +1,7 @@
 import {readFields} from '../../common/readFields.js';
 import {give, refusalToGive} from './doseEdits.js';
 import {durationEntry, readDuration} from './duration.js';
-import {likelyDueTime} from './schedule.js';
+import {dueTimeAfter, likelyDueTime} from './schedule.js';
 
 export const MOST_DRUG_LENGTH = 80;
 
@@ -24,13 +24,25 @@ export function doseEntry(dose) {
   return {...orderEntry(dose), slotId: dose.slotId, room: '', dueAt: dose.dueAt, lastGivenAt: null};
 }
 
+/** New times neither drop a dose that is waiting nor reopen one that she has dealt with. */
+function startOfSetTimes(times, {dueAt, administrations, notGiven}, now) {
+  if (dueAt !== null && dueAt <= now) {
+    return dueAt;
+  }
+  const doneUntil = Math.max(
+    ...[...administrations, ...notGiven].flatMap((past) => [past.dueAt ?? 0, past.givenAt ?? 0]),
+  );
+  const likely = likelyDueTime(times, now);
+  return likely > doneUntil ? likely : dueTimeAfter(doneUntil, {times});
+}
+
 /** A dose at set times starts at one of them, so changing the times chooses its start again. */
-export function changedEntry(entry, fields, now) {
+export function changedEntry(entry, fields, {dose, now}) {
   const changed = {...entry, ...fields};
   if (changed.timing !== 'times' || (entry.timing === 'times' && changed.times === entry.times)) {
     return changed;
   }
-  return {...changed, dueAt: changed.times.length > 0 ? likelyDueTime(changed.times, now) : null};
+  return {...changed, dueAt: changed.times.length > 0 ? startOfSetTimes(changed.times, dose, now) : null};
 }
 
 function tidyName(drugName) {
@@ -58,12 +70,17 @@ function readInterval({timing, interval}) {
   return interval.text.trim() === '' ? {error: 'medTimer.errors.interval'} : readDuration(interval);
 }
 
-function readDueAt({timing, dueAt, times}) {
+function readDueAt({timing, dueAt, times}, {administrations}) {
   if (timing === 'prn') {
     return UNUSED;
   }
   const isMissing = dueAt === null || (timing === 'times' && times.length === 0);
-  return isMissing ? {error: 'medTimer.errors.time'} : {value: dueAt};
+  if (isMissing) {
+    return {error: 'medTimer.errors.time'};
+  }
+  return administrations.some((given) => given.dueAt === dueAt)
+    ? {error: 'medTimer.errors.dueTimeGiven'}
+    : {value: dueAt};
 }
 
 function readLastGiven({timing, lastGivenAt}, dose, now) {
@@ -82,7 +99,7 @@ export function readDose(entry, dose, {allDoses, now}) {
     ),
     slotId: entry.slotId === undefined ? {error: 'medTimer.errors.patient'} : {value: entry.slotId},
     interval: readInterval(entry),
-    dueAt: readDueAt(entry),
+    dueAt: readDueAt(entry, dose),
     lastGivenAt: readLastGiven(entry, dose, now),
     reassessMin: entry.reassess.text.trim() === '' ? UNUSED : readDuration(entry.reassess),
   });

@@ -64,10 +64,10 @@ export function openDueTimes({dueAt, repeat}, until) {
   return times;
 }
 
-/** The next `count` due times after `now`, whether or not the earlier ones were given. */
-export function comingDueTimes({dueAt, repeat}, now, count) {
+/** The next `count` due times between `now` and `until`, whether or not the earlier ones were given. */
+export function comingDueTimes({dueAt, repeat}, now, count, until = Infinity) {
   const times = [];
-  for (let time = dueAt; time !== null && times.length < count; time = dueTimeAfter(time, repeat)) {
+  for (let time = dueAt; time !== null && time <= until && times.length < count; time = dueTimeAfter(time, repeat)) {
     if (time > now) {
       times.push(time);
     }
