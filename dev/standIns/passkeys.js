@@ -10,8 +10,9 @@ function toOutcome(prompt) {
 /** The browser's own passkeys. */
 export function createPreviewPasskeys() {
   const {credentials} = navigator;
+  const {PublicKeyCredential} = window;
   return {
-    isSupported: () => Boolean(window.PublicKeyCredential?.parseCreationOptionsFromJSON),
+    isSupported: () => Boolean(PublicKeyCredential?.parseCreationOptionsFromJSON),
     phoneName: () => 'Browser preview',
     create: (options) =>
       toOutcome(credentials.create({publicKey: PublicKeyCredential.parseCreationOptionsFromJSON(options)})),

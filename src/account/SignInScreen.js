@@ -1,8 +1,8 @@
 import {useState} from 'react';
+import {useSession} from '../api/useSession.js';
 import {CodeStep} from './CodeStep.js';
 import {EmailStep} from './EmailStep.js';
 import {useSignIn} from './useSignIn.js';
-import {useSession} from '../api/useSession.js';
 
 export function SignInScreen() {
   const signIn = useSignIn();
