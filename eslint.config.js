@@ -77,7 +77,7 @@ export default [
       'import-x/no-cycle': ['error', {ignoreExternal: true}],
       'import-x/no-duplicates': 'error',
       'import-x/no-extraneous-dependencies': 'error',
-      'import-x/no-unresolved': ['error', {commonjs: true, ignore: ['^[^.]']}],
+      'import-x/no-unresolved': ['error', {commonjs: true, ignore: ['^[^.]', '/json/library/full/']}],
       'import-x/order': ['error', {alphabetize: {order: 'asc', caseInsensitive: true}, 'newlines-between': 'never'}],
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', {ignoreRestSiblings: true, argsIgnorePattern: '^_'}],

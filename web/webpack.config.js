@@ -46,8 +46,12 @@ export default {
     ],
   },
   plugins: [new HtmlWebpackPlugin({template: './web/index.html'}), new webpack.DefinePlugin({__DEV__: true})],
-  // Paper and its icons try optional packages that we don't install.
-  ignoreWarnings: [/Can't resolve '(.*MaterialCommunityIcons|expo-font|@react-native-vector-icons\/get-image)'/],
+  ignoreWarnings: [
+    // Paper and its icons try optional packages that we don't install.
+    /Can't resolve '(.*MaterialCommunityIcons|expo-font|@react-native-vector-icons\/get-image)'/,
+    // The Library's full sets are there only after an import.
+    /Can't resolve '.*\/json\/library\/full\//,
+  ],
   devServer: {
     host: 'localhost',
     port: PORTS.preview,
