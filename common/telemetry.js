@@ -1,61 +1,7 @@
 import {z} from 'zod';
+import {ERROR_CODES, EVENTS, MAX_EVENTS, SCREENS, TIERS} from './telemetryLists.js';
 
-// Every value comes from one of these lists, so an event has no room for anything that a nurse typed.
-export const EVENTS = ['appOpened', 'screenViewed', 'crashed'];
-export const TIERS = ['free', 'trial', 'pro'];
-export const ERROR_CODES = ['Error', 'RangeError', 'ReferenceError', 'SyntaxError', 'TypeError', 'other'];
-export const SCREENS = [
-  'About',
-  'Alarms',
-  'BrainSheets',
-  'Calculators',
-  'CarePlan',
-  'CarePlans',
-  'Certification',
-  'CodeCard',
-  'CodeCards',
-  'CodeLog',
-  'Compatibility',
-  'Course',
-  'Credentials',
-  'DoseForm',
-  'Doses',
-  'EditHome',
-  'GivenEarlier',
-  'Home',
-  'LabAnalyte',
-  'LabPanel',
-  'Labs',
-  'License',
-  'MedTimer',
-  'NewSheet',
-  'Note',
-  'NoteTemplates',
-  'Notes',
-  'NursingProblems',
-  'Onboarding',
-  'OnboardingNotice',
-  'Passkeys',
-  'PatientDetails',
-  'Paywall',
-  'Privacy',
-  'Renewal',
-  'Role',
-  'RowSetup',
-  'RowValue',
-  'SaveTemplate',
-  'Settings',
-  'Sheet',
-  'SheetDrip',
-  'SheetDrips',
-  'SheetLabs',
-  'SheetWeight',
-  'SignIn',
-  'Templates',
-  'Terms',
-];
-
-export const MAX_EVENTS = 50;
+export {ERROR_CODES, EVENTS, MAX_EVENTS};
 
 export const telemetryEventSchema = z.strictObject({
   event: z.enum(EVENTS),

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {LegalLinks} from '../billing/LegalLinks.js';
 import {Button} from '../components/Button.js';
 import {Notice} from '../components/Notice.js';
 import {Text} from '../components/Text.js';
@@ -51,6 +52,7 @@ export function EmailStep({signIn, email, onChangeEmail}) {
         />
       )}
       <Notice tone="action" icon="shield-lock-outline" text={t('signIn.patientsStay')} />
+      <LegalLinks />
     </SignInStep>
   );
 }

@@ -1,6 +1,6 @@
 import {markNew} from '../storage/marks.js';
 import {pullPage} from './pull.js';
-import {push} from './push.js';
+import {createPush} from './push.js';
 import {SyncStopped, writeOrStop} from './SyncStopped.js';
 
 export const PROGRESS_ID = 'progress';
@@ -8,6 +8,7 @@ const FROM_THE_START = {cursor: 0, hasSkipped: false};
 
 /** Gives a function that does one whole sync: her edits go up, then what is new comes down. */
 export function createExchange({stores, progressStore, clock}) {
+  const pushes = stores.map(createPush);
   let hasLookedForGaps = false;
 
   const progress = () => progressStore.get(PROGRESS_ID);
@@ -63,8 +64,8 @@ export function createExchange({stores, progressStore, clock}) {
       await lookForGaps();
     }
     let refusedCount = 0;
-    for (const store of stores) {
-      refusedCount += await push(link, store);
+    for (const push of pushes) {
+      refusedCount += await push(link);
     }
     await pull(link);
     return {refusedCount};

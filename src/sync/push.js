@@ -5,31 +5,48 @@ import {dataOf, writeOrStop} from './SyncStopped.js';
 
 // These are about what was sent. Any other failure would meet every record alike.
 const REFUSALS = [400, 409, 413];
+// Retrying every refused edit each time could use up the calls that the server allows, and starve the rest.
+const MOST_RETRIED = 3;
 
-/** Resolves to how many of the changes the server took. */
-async function send(link, store, changes) {
-  const result = await link.put(changes);
-  if (REFUSALS.includes(result.status)) {
-    // The server takes all of a call or none of it, so halving finds the record at fault and lets the rest through.
-    const half = Math.floor(changes.length / 2);
-    return half === 0
-      ? 0
-      : (await send(link, store, changes.slice(0, half))) + (await send(link, store, changes.slice(half)));
-  }
-  const {records} = dataOf(result);
-  await writeOrStop(store, () =>
-    changes.flatMap((sent, index) => afterPush(store.getEntry(sent.id), sent, records[index])),
-  );
-  return changes.length;
+function inBatches(entries, size) {
+  return Array.from({length: Math.ceil(entries.length / size)}, (_, at) => entries.slice(at * size, (at + 1) * size));
 }
 
-/** Sends a store's unsent edits, and resolves to how many were refused. Those stay queued. */
-export async function push(link, store) {
-  const unsent = store.allEntries().filter(isUnsent);
-  const changes = unsent.map(({id, record, mark}) => ({kind: store.kind, id, record, ...mark})).filter(fitsItsKind);
-  let takenCount = 0;
-  for (let start = 0; start < changes.length; start += MOST_CHANGES_PER_CALL) {
-    takenCount += await send(link, store, changes.slice(start, start + MOST_CHANGES_PER_CALL));
+/** Gives a function that sends a store's unsent edits, and resolves to how many were refused. Those stay queued. */
+export function createPush(store) {
+  const {kind} = store;
+  // An edit makes a new entry, so a record that she has corrected is no longer in here.
+  const refused = new WeakSet();
+
+  async function send(link, entries) {
+    const changes = entries.map(({id, record, mark}) => ({kind, id, record, ...mark}));
+    const result = await link.put(changes);
+    if (!REFUSALS.includes(result.status)) {
+      const {records} = dataOf(result);
+      await writeOrStop(store, () =>
+        changes.flatMap((sent, at) => afterPush(store.getEntry(sent.id), sent, records[at])),
+      );
+    } else if (entries.length === 1) {
+      refused.add(entries[0]);
+    } else {
+      // The server takes all of a call or none of it, so halving finds the record at fault and lets the rest through.
+      await sendEach(link, inBatches(entries, Math.ceil(entries.length / 2)));
+    }
   }
-  return unsent.length - takenCount;
+
+  async function sendEach(link, batches) {
+    for (const batch of batches) {
+      await send(link, batch);
+    }
+  }
+
+  return async function push(link) {
+    const unsent = store.allEntries().filter(isUnsent);
+    const fitting = unsent.filter(({record}) => fitsItsKind({kind, record}));
+    const untried = fitting.filter((entry) => !refused.has(entry));
+    const retried = fitting.filter((entry) => refused.has(entry)).slice(0, MOST_RETRIED);
+    await sendEach(link, [...inBatches(untried, MOST_CHANGES_PER_CALL), ...inBatches(retried, 1)]);
+    const stillRefused = store.allEntries().filter((entry) => refused.has(entry));
+    return unsent.length - fitting.length + stillRefused.length;
+  };
 }

@@ -105,6 +105,26 @@ test.each([400, 409, 413])('one record that the server refuses with %i doesn’t
   expect(a.countUnsent()).toBe(1);
 });
 
+test('many refused records are retried only a few at a time', async () => {
+  const {server, a} = await syncedPhone();
+  server.route('PUT /sync', () => refuse(409));
+  await a.ceEntries.putMany(Array.from({length: 100}, (_, index) => testCeEntry(`course-${index}`)));
+  await a.sync();
+  server.requests.length = 0;
+  expect((await a.sync()).refusedCount).toBe(100);
+  expect(server.requestsTo('PUT /sync')).toHaveLength(3);
+});
+
+test('a refused record goes once the server has room for it', async () => {
+  const {server, a} = await syncedPhone();
+  const makeRoom = server.route('PUT /sync', () => refuse(409));
+  await a.ceEntries.put(testCeEntry('wounds'));
+  await a.sync();
+  makeRoom();
+  await a.sync();
+  expect(recordsOn(server)).toEqual([SEPSIS, testCeEntry('wounds')]);
+});
+
 test('more records than one call holds all arrive', async () => {
   const {server, a} = await syncedPhone();
   const b = await signedInPhone(server);

@@ -1,4 +1,4 @@
-import {ERROR_CODES, MAX_EVENTS, SCREENS} from '../../common/telemetry.js';
+import {ERROR_CODES, MAX_EVENTS, SCREENS} from '../../common/telemetryLists.js';
 
 function allowed({event, tier, screen, errorCode}) {
   return {

@@ -1,4 +1,4 @@
-import {SCREENS as LISTED_SCREENS} from '../../common/telemetry.js';
+import {SCREENS as LISTED_SCREENS} from '../../common/telemetryLists.js';
 import {openSignedIn} from '../../test/account.js';
 import {openApp, relaunch, setAppState, tap} from '../../test/app.js';
 import {testSlot} from '../../test/patients.js';
