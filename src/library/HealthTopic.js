@@ -1,0 +1,3 @@
+export function HealthTopic() {
+  return null;
+}
