@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {AlarmBanner} from '../alarms/AlarmBanner.js';
 import {Badge} from '../components/Badge.js';
 import {Button} from '../components/Button.js';
@@ -16,12 +17,16 @@ import {ArrestClocks} from './ArrestClocks.js';
 import {CardControls} from './CardControls.js';
 import {currentStep, hasStarted, isRunning, startCode} from './code.js';
 import {EventTiles} from './EventTiles.js';
+import {LeftRunningNotice} from './LeftRunningNotice.js';
 import {LiveLog} from './LiveLog.js';
 import {loadCard} from './loadCard.js';
 import {OneStep} from './OneStep.js';
 import {StepTimers} from './StepTimers.js';
 import {useCode} from './useCode.js';
 import {useKeepAwake} from './useKeepAwake.js';
+
+// Under large text on a small phone, pinned clocks would leave no room for the step.
+const HEIGHT_TO_PIN_HEADER = 420;
 
 /** An arrest card's title says who it is for, which leaves this room for its clocks. */
 function CardHeader({card, code, change, audience}) {
@@ -41,17 +46,20 @@ function CardHeader({card, code, change, audience}) {
 
 function CodeCard({card, patient}) {
   const {t} = useTranslation();
-  const {code, change, isUnsaved, retrySave} = useCode(card, patient);
+  const {code, change, isUnsaved, retrySave, startOver} = useCode(card, patient);
   const [showsAll, setShowsAll] = useState(false);
   const step = currentStep(card, code);
   const parts = {card, code, change};
+  const {height, fontScale} = useWindowDimensions();
+  const pinsHeader = height / fontScale >= HEIGHT_TO_PIN_HEADER;
+  const header = <CardHeader {...parts} audience={(!showsAll && step.audience) || card.audience} />;
   const scroller = useScrollToTop(showsAll ? card : step);
   useKeepAwake();
 
   return (
     <Screen
       ref={scroller}
-      header={<CardHeader {...parts} audience={(!showsAll && step.audience) || card.audience} />}
+      header={pinsHeader && header}
       footer={<CardControls {...parts} showsAll={showsAll} onShowOne={() => setShowsAll(false)} />}
     >
       <TitleBar title={card.title}>
@@ -61,6 +69,8 @@ function CodeCard({card, patient}) {
           onPress={() => setShowsAll(!showsAll)}
         />
       </TitleBar>
+      {!pinsHeader && header}
+      {isRunning(code) && <LeftRunningNotice code={code} onStartOver={startOver} />}
       {showsAll ? <AllSteps {...parts} /> : <OneStep {...parts} />}
       {isUnsaved && (
         <Notice
@@ -69,6 +79,7 @@ function CodeCard({card, patient}) {
           action={{label: t('common.retry'), onPress: retrySave}}
         />
       )}
+      {isRunning(code) && <AlarmBanner always />}
       {code.endedAt === null && (
         <>
           <StepTimers {...parts} />
@@ -77,7 +88,6 @@ function CodeCard({card, patient}) {
           </Section>
         </>
       )}
-      {isRunning(code) && <AlarmBanner always />}
       {hasStarted(code) && <LiveLog code={code} change={change} />}
       <Text variant="small" tone="muted">
         {t('codeCards.follows', {guideline: card.guideline})}

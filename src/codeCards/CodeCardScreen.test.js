@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {openApp, tap, type} from '../../test/app.js';
+import {holdClockTicks} from '../../test/clockTicks.js';
 import {testSlot} from '../../test/patients.js';
+
+beforeEach(() => {
+  holdClockTicks();
+});
 
 async function openCard(title, options) {
   const phone = await openApp({paid: false, ...options});

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
+import {keepUnitsAttached} from '../../common/formatDose.js';
 import {Card} from '../components/Card.js';
 import {Icon} from '../components/Icon.js';
 import {Column} from '../components/Layout.js';
@@ -40,7 +41,7 @@ export function OneStep({card, code, change}) {
   return (
     <Column gap={12}>
       <Text variant="heading" aria-live="polite">
-        {step.title}
+        {keepUnitsAttached(step.title)}
       </Text>
       <StepDoses card={card} step={step} weight={code.weight} />
       <StepText step={step} variant="large" />

@@ -1,16 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {MINUTE_MS} from '../../common/time.js';
 import {Card} from '../components/Card.js';
+import {dayAndTime} from '../components/dayAndTime.js';
 import {Icon} from '../components/Icon.js';
 import {Column, Row} from '../components/Layout.js';
 import {Text} from '../components/Text.js';
 import {useNow} from '../services/useNow.js';
-import {TICK_MS} from './Clock.js';
-import {formatClock} from './clocks.js';
 import {useRunningCodes} from './useCodes.js';
 
-function Elapsed({since}) {
-  return <Text>{formatClock(useNow(TICK_MS) - since)}</Text>;
+function StartTime({startedAt}) {
+  const {t} = useTranslation();
+  const now = useNow(MINUTE_MS);
+  return <Text>{t('codeCards.startedAt', {time: dayAndTime(startedAt, now, t)})}</Text>;
 }
 
 /** The way back to each code that is still running. */
@@ -31,7 +33,7 @@ export function RunningCodeBanner() {
           <Text variant="strong" tone="critical">
             {t('codeCards.running', {title})}
           </Text>
-          <Elapsed since={startedAt} />
+          <StartTime startedAt={startedAt} />
         </Column>
         <Icon name="chevron-right" tone="critical" />
       </Row>

@@ -29,6 +29,10 @@ export function isRunning(code) {
   return hasStarted(code) && code.endedAt === null;
 }
 
+export function lastActiveAt(code) {
+  return code.log.at(-1)?.at ?? code.startedAt;
+}
+
 export function startCode(code, now) {
   return {...code, startedAt: code.startedAt ?? now};
 }

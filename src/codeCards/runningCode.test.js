@@ -1,10 +1,15 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {SECOND_MS} from '../../common/time.js';
-import {launch, openApp, relaunch, setAppState, tap, type} from '../../test/app.js';
+import {launch, openApp, relaunch, setAppState, settle, tap, type} from '../../test/app.js';
+import {holdClockTicks} from '../../test/clockTicks.js';
 import {testSlot} from '../../test/patients.js';
 import {setUpPhone} from '../../test/phone.js';
 
 const RETURN = 'Return to Adult cardiac arrest';
+
+beforeEach(() => {
+  holdClockTicks();
+});
 
 async function startArrest() {
   const phone = await openApp();
@@ -45,6 +50,40 @@ test('going back a step and forward again restarts no clock', async () => {
   await wait(phone, 50);
   await tap('Back', 'Shockable');
   expect(clocks()).toEqual(['Total: 0:50', 'CPR cycle: 1:10', 'Since epi: None']);
+});
+
+test('the phone is set to sound at the end of the cycle, and when the dose is due', async () => {
+  const {clock, notifications} = await startArrest();
+  await tap('Log EPINEPHrine');
+  expect(notifications.pending().slice(0, 2)).toMatchObject([
+    {title: 'Rhythm check is due', at: clock.now() + 120 * SECOND_MS},
+    {title: 'The next dose is due', at: clock.now() + 180 * SECOND_MS},
+  ]);
+});
+
+test('a tap on the alarm opens the running code', async () => {
+  const {notifications} = await startArrest();
+  await tap('Next', 'Go back', 'Go back');
+  await act(() => notifications.tap(notifications.pending()[0]));
+  await settle();
+  expect(screen.getByText('Shockable?')).toBeOnTheScreen();
+});
+
+test('ending the code cancels its alarms', async () => {
+  const {notifications} = await startArrest();
+  await tap('End code', 'End code');
+  expect(notifications.pending()).toEqual([]);
+});
+
+test('a code left running offers to start over without the last child’s weight', async () => {
+  const phone = await openApp();
+  await tap('Code Cards', 'Child cardiac arrest');
+  await type('Weight', '14');
+  await tap('Log ROSC');
+  await wait(phone, 24 * 3600);
+  await tap('No, start over');
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('');
+  expect(clocks()[0]).toBe('Total: 0:00');
 });
 
 test('a double tap logs once', async () => {

@@ -6,7 +6,7 @@ import {useLeaveGuard} from '../components/useLeaveGuard.js';
 import {useServices} from '../services/useServices.js';
 import {useSettings} from '../storage/useSettings.js';
 import {useDatabase} from '../storage/useStores.js';
-import {createCode, hasStarted} from './code.js';
+import {createCode, endCode, hasStarted, startCode} from './code.js';
 import {useRunningCodes} from './useCodes.js';
 
 /**
@@ -21,9 +21,8 @@ export function useCode(card, patient) {
   const {clock} = useServices();
   const {stores, open} = useDatabase();
   const {weightUnit} = useSettings();
-  const [unstarted, setUnstarted] = useState(() =>
-    createCode({card, weight: weightEntry(null, weightUnit), ...patient}),
-  );
+  const blank = createCode({card, weight: weightEntry(null, weightUnit), ...patient});
+  const [unstarted, setUnstarted] = useState(blank);
   const saved = useRunningCodes().find((running) => running.cardId === card.id);
   const [edited, setEdited] = useState(null);
   const [isUnsaved, setIsUnsaved] = useState(false);
@@ -58,5 +57,10 @@ export function useCode(card, patient) {
     await save(code);
   }
 
-  return {code, change, isUnsaved, retrySave};
+  function startOver() {
+    stores.codes.put(endCode(code, clock.now()));
+    change((_old, now) => startCode(blank, now));
+  }
+
+  return {code, change, isUnsaved, retrySave, startOver};
 }
