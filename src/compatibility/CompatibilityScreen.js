@@ -53,12 +53,18 @@ export function CompatibilityScreen({route}) {
       </TitleBar>
       {text === '' ? (
         <>
-          {drips.length === 0 ? (
-            <Notice text={t('compatibility.pickFirst', {most: MOST_DRUGS})} />
-          ) : (
-            <LineCheck drips={drips} onRemove={(drip) => setDrips(drips.filter((other) => other !== drip))} />
+          {drips.length < 2 && (
+            <Notice
+              text={
+                drips.length === 0 ? t('compatibility.pickFirst', {most: MOST_DRUGS}) : t('compatibility.pickSecond')
+              }
+            />
           )}
-          {hasRoom && <SuggestedDrugs recentIds={recentIds} pickedIds={pickedIds} onPick={pick} />}
+          <LineCheck
+            drips={drips}
+            onRemove={(drip) => setDrips(drips.filter((other) => other !== drip))}
+            suggestions={hasRoom && <SuggestedDrugs recentIds={recentIds} pickedIds={pickedIds} onPick={pick} />}
+          />
           <Text variant="small" tone="muted">
             {t('compatibility.reminder')}
           </Text>

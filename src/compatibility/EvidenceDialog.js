@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {keepUnitsAttached} from '../../common/formatDose.js';
 import {Badge} from '../components/Badge.js';
 import {Dialog} from '../components/Dialog.js';
 import {Column, Row} from '../components/Layout.js';
@@ -15,7 +16,7 @@ function Source({evidence}) {
         <Badge {...VERDICT_LOOKS[evidence.result]} label={verdictName(evidence, t)} />
         {evidence.isSecondHand && <Badge label={t('compatibility.secondHand')} />}
       </Row>
-      <Text variant="small">{evidence.conditions}</Text>
+      <Text variant="small">{keepUnitsAttached(evidence.conditions)}</Text>
     </Column>
   );
 }
@@ -27,7 +28,7 @@ export function EvidenceDialog({finding, onClose}) {
       <Notice
         {...VERDICT_LOOKS[finding.result]}
         title={verdictAdvice(finding, t)}
-        text={finding.note || t('compatibility.noEvidence')}
+        text={keepUnitsAttached(finding.note) || t('compatibility.noEvidence')}
       />
       {finding.evidence.map((evidence) => (
         <Source key={evidence.source} evidence={evidence} />

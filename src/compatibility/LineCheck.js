@@ -11,12 +11,12 @@ import {PickedDrugs} from './PickedDrugs.js';
 import {summarize} from './wording.js';
 import {ownLineReason} from './ySiteDrugs.js';
 
-/** What is known about running one or more `drips` through one line. */
-export function LineCheck({drips, onRemove}) {
+/** What is known about running the `drips` through one line. */
+export function LineCheck({drips, onRemove, suggestions}) {
   const {t} = useTranslation();
   const [opened, setOpened] = useState(null);
   const findings = checkDrips(drips);
-  const summary = findings.length > 0 ? summarize(findings, t) : {text: t('compatibility.pickSecond')};
+  const summary = findings.length > 0 && summarize(findings, t);
 
   function open(finding) {
     Keyboard.dismiss();
@@ -25,7 +25,7 @@ export function LineCheck({drips, onRemove}) {
 
   return (
     <>
-      <Notice {...summary} text={keepUnitsAttached(summary.text)} />
+      {summary && <Notice {...summary} text={keepUnitsAttached(summary.text)} />}
       {drips
         .filter(({drugId}) => ownLineReason(drugId))
         .map(({drugId, drugName}, index) => (
@@ -36,13 +36,10 @@ export function LineCheck({drips, onRemove}) {
             text={ownLineReason(drugId)}
           />
         ))}
-      <PickedDrugs drips={drips} onRemove={onRemove} />
-      {findings.length > 0 && (
-        <>
-          <Matrix drips={drips} findings={findings} onOpen={open} />
-          <PairList findings={findings} onOpen={open} />
-        </>
-      )}
+      {drips.length > 0 && <PickedDrugs drips={drips} onRemove={onRemove} />}
+      {findings.length > 0 && <Matrix drips={drips} findings={findings} onOpen={open} />}
+      {suggestions}
+      {findings.length > 1 && <PairList findings={findings} onOpen={open} />}
       {opened && <EvidenceDialog finding={opened} onClose={() => setOpened(null)} />}
     </>
   );

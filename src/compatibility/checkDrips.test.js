@@ -90,6 +90,6 @@ test('a strong bag never softens an incompatible verdict', () => {
 test('an all-clear carries every drug’s limit and the diluent', () => {
   expect(summarize(check('fentanyl', 'midazolam', 'norepinephrine'), i18n.t)).toMatchObject({
     title: 'Compatible, within limits',
-    text: 'All 3 pairs. Tested only up to fentaNYL 30 mcg/mL, Midazolam 4 mg/mL, Norepinephrine 320 mcg/mL. Some pairs were tested in dextrose 5% only.',
+    text: 'All 3 pairs. Tested only up to fentaNYL 30 mcg/mL, Midazolam 4 mg/mL, Norepinephrine 320 mcg/mL. Check your bag: a standard one can be stronger (fentaNYL, Midazolam). Some pairs were tested in dextrose 5% only.',
   });
 });

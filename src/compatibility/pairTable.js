@@ -13,7 +13,7 @@ export function indexPairs(pairs) {
 }
 
 // A bag in a unit that doesn't convert can't be shown to be within the limit.
-function isAboveLimit({drugId, bag}, limit) {
+export function isAboveLimit({drugId, bag}, limit) {
   if (!bag || drugId !== limit.drug) {
     return false;
   }

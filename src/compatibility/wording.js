@@ -1,5 +1,5 @@
 import {formatAmount} from '../../common/formatDose.js';
-import {strictestLimits} from './pairTable.js';
+import {isAboveLimit, strictestLimits} from './pairTable.js';
 import {findYSiteDrug} from './ySiteDrugs.js';
 
 const PER_VOLUME = {1: 'mL', 1000: 'L'};
@@ -15,12 +15,23 @@ function sentences(...parts) {
   return parts.filter(Boolean).join(' ');
 }
 
+function strongerBagsText(limits, t) {
+  const names = limits.flatMap((limit) => {
+    const {id, name, adult} = findYSiteDrug(limit.drug);
+    return adult?.bags.some((bag) => isAboveLimit({drugId: id, bag}, limit)) ? [name] : [];
+  });
+  return names.length > 0 && t('compatibility.strongerBags', {names: names.join(', ')});
+}
+
 function limitsText(limits, t) {
   const strengths = limits.map(
     ({drug, amount, amountUnit, volumeMl}) =>
       `${findYSiteDrug(drug).name} ${formatAmount(amount, `${amountUnit}/${PER_VOLUME[volumeMl]}`)}`,
   );
-  return limits.length > 0 && t('compatibility.limits', {limits: strengths.join(', ')});
+  return (
+    limits.length > 0 &&
+    sentences(t('compatibility.limits', {limits: strengths.join(', ')}), strongerBagsText(limits, t))
+  );
 }
 
 export function pairName({drips: [first, second]}, t) {
