@@ -13,7 +13,7 @@ const database = await createEmptyDatabase().catch((error) => {
 
 try {
   const stop = await startDevServer(database.url);
-  process.send('listening');
+  process.send({databaseUrl: database.url});
   await Promise.race([stopSignal, once(process, 'disconnect')]);
   await stop();
 } finally {
