@@ -1,3 +1,4 @@
+import {inEachTimeZone} from '../../../test/timeZones.js';
 import {MINUTE_MS} from '../../../common/time.js';
 import {DRAWN_NOW, drawTime} from './drawTime.js';
 
@@ -9,9 +10,11 @@ test('with no time chosen, a lab was drawn this minute', () => {
   expect(drawTime(DRAWN_NOW, at('2027-01-07T14:00:30'))).toEqual({takenAt: at('2027-01-07T14:00')});
 });
 
-test('now is still now in the hour that repeats when the clocks go back', () => {
-  const secondHalfPastOne = at('2027-11-07T01:30-05:00');
-  expect(drawTime(DRAWN_NOW, secondHalfPastOne)).toEqual({takenAt: secondHalfPastOne});
+inEachTimeZone(() => {
+  test('now is still now in the hour that repeats when the clocks go back', () => {
+    const secondHalfPastOne = at('2027-11-07T01:30-05:00');
+    expect(drawTime(DRAWN_NOW, secondHalfPastOne)).toEqual({takenAt: secondHalfPastOne});
+  });
 });
 
 test('a time later today is refused', () => {
