@@ -1,24 +1,25 @@
 import {inTransaction} from '../database.js';
 
 const COLUMNS = 'store, id, user_id, tier, status, period_end, access_until, trial_end';
+export const SELECT_PURCHASES_OF = `SELECT ${COLUMNS} FROM purchases WHERE user_id = $1`;
 
-function toPurchase(row) {
+/** Takes a row as pg gives it, or as JSON from inside another query. */
+export function toPurchase(row) {
   return {
     store: row.store,
     id: row.id,
     userId: row.user_id,
     tier: row.tier,
     status: row.status,
-    periodEnd: row.period_end.getTime(),
-    accessUntil: row.access_until.getTime(),
-    trialEnd: row.trial_end?.getTime(),
+    periodEnd: new Date(row.period_end).getTime(),
+    accessUntil: new Date(row.access_until).getTime(),
+    trialEnd: row.trial_end ? new Date(row.trial_end).getTime() : undefined,
   };
 }
 
 export async function selectPurchasesOf(database, userId) {
   // Named, so that each connection plans it once: every paid call runs it.
-  const text = `SELECT ${COLUMNS} FROM purchases WHERE user_id = $1`;
-  const {rows} = await database.query({name: 'selectPurchasesOf', text, values: [userId]});
+  const {rows} = await database.query({name: 'selectPurchasesOf', text: SELECT_PURCHASES_OF, values: [userId]});
   return rows.map(toPurchase);
 }
 
