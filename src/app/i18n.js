@@ -13,13 +13,17 @@ import credentials from './strings/credentials.json' with {type: 'json'};
 import home from './strings/home.json' with {type: 'json'};
 import labs from './strings/labs.json' with {type: 'json'};
 import library from './strings/library.json' with {type: 'json'};
+import lock from './strings/lock.json' with {type: 'json'};
 import medTimer from './strings/medTimer.json' with {type: 'json'};
 import notes from './strings/notes.json' with {type: 'json'};
 import onboarding from './strings/onboarding.json' with {type: 'json'};
+import report from './strings/report.json' with {type: 'json'};
 import rhythm from './strings/rhythm.json' with {type: 'json'};
 import rights from './strings/rights.json' with {type: 'json'};
 import settings from './strings/settings.json' with {type: 'json'};
 import study from './strings/study.json' with {type: 'json'};
+import toChart from './strings/toChart.json' with {type: 'json'};
+import unitNumbers from './strings/unitNumbers.json' with {type: 'json'};
 
 // One catalogue, kept as a file for each tool. No two files share a top-level key.
 const catalogue = {
@@ -37,13 +41,17 @@ const catalogue = {
   ...home,
   ...labs,
   ...library,
+  ...lock,
   ...medTimer,
   ...notes,
   ...onboarding,
+  ...report,
   ...rhythm,
   ...rights,
   ...settings,
   ...study,
+  ...toChart,
+  ...unitNumbers,
 };
 
 export const i18n = createInstance();

@@ -16,10 +16,13 @@ import {libraryScreens} from '../library/screens.js';
 import {medTimerScreens} from '../medTimer/screens.js';
 import {notesScreens} from '../notes/screens.js';
 import {onboardingScreens} from '../onboarding/screens.js';
+import {reportScreens} from '../report/screens.js';
 import {rhythmScreens} from '../rhythm/screens.js';
 import {rightsScreens} from '../rights/screens.js';
 import {settingsScreens} from '../settings/screens.js';
 import {studyScreens} from '../study/screens.js';
+import {toChartScreens} from '../toChart/screens.js';
+import {unitNumbersScreens} from '../unitNumbers/screens.js';
 
 /**
  * Each tool lists its screens as {name, title, load, needs?, paid?, options?}:
@@ -50,5 +53,8 @@ export const SCREENS = [
   ...studyScreens,
   ...communityScreens,
   ...rightsScreens,
+  ...unitNumbersScreens,
+  ...reportScreens,
+  ...toChartScreens,
   ...settingsScreens,
 ];
