@@ -2,6 +2,7 @@ import {createFakeBilling} from './fakeBilling.js';
 import {browserSecrets, browserStorage} from './standIns/browserStorage.js';
 import {createPreviewCamera} from './standIns/camera.js';
 import {createPreviewCrashes} from './standIns/crashes.js';
+import {createFakeDeviceLock} from './standIns/deviceLock.js';
 import {createPreviewKeepAwake} from './standIns/keepAwake.js';
 import {createPreviewMetronome} from './standIns/metronome.js';
 import {createPreviewNetwork} from './standIns/network.js';
@@ -30,6 +31,7 @@ export function createPreviewServices() {
     rhythmModel: createPreviewRhythmModel(),
     clipboard: {copy: (text) => navigator.clipboard.writeText(text)},
     crashes: createPreviewCrashes(),
+    deviceLock: createFakeDeviceLock(),
     DatePicker: TypedDatePicker,
   };
 }

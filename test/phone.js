@@ -1,5 +1,6 @@
 import {DAY_MS} from '../common/time.js';
 import {createFakeBilling} from '../dev/fakeBilling.js';
+import {createFakeDeviceLock} from '../dev/standIns/deviceLock.js';
 import {TypedDatePicker} from '../dev/standIns/TypedDatePicker.js';
 import {STORED_KINDS} from '../src/app/storedKinds.js';
 import {createDatabase} from '../src/storage/database.js';
@@ -36,6 +37,7 @@ export function createPhone(services = {}) {
     rhythmModel: createTestRhythmModel(),
     clipboard: createTestClipboard(),
     crashes: createTestCrashes(),
+    deviceLock: createFakeDeviceLock(),
     DatePicker: TypedDatePicker,
     ...services,
   };

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {AccountProvider} from '../account/AccountProvider.js';
 import {StorageGate} from '../components/StorageGate.js';
+import {LockProvider} from '../lock/LockProvider.js';
 import {ServicesContext} from '../services/useServices.js';
 import {createDatabase} from '../storage/database.js';
 import {DatabaseContext} from '../storage/useStores.js';
@@ -26,7 +27,9 @@ export function App({services}) {
           <UiProviders>
             <CrashBoundary>
               <StorageGate kinds={NEEDED_AT_LAUNCH}>
-                <Navigation />
+                <LockProvider>
+                  <Navigation />
+                </LockProvider>
                 <CrashBoundary unseen>
                   <SyncKeeper />
                   <TelemetryKeeper />

@@ -7,12 +7,15 @@ import {AlarmKeeper} from '../alarms/AlarmKeeper.js';
 import {PaidGate} from '../billing/PaidGate.js';
 import {IconButton} from '../components/IconButton.js';
 import {StorageGate} from '../components/StorageGate.js';
+import {LockGate} from '../lock/LockGate.js';
 import {useIsOnboarded} from '../onboarding/useOnboarding.js';
 import {SlotGate} from '../patients/SlotGate.js';
 import {CrashBoundary} from '../telemetry/CrashBoundary.js';
 import {SCREENS} from './screens.js';
 
 const Stack = createStackNavigator();
+// Not the code logs: Code Cards are never locked.
+const LOCKED_KINDS = ['slots', 'noteDrafts', 'carePlans'];
 
 function BackButton({onPress}) {
   const {t} = useTranslation();
@@ -25,11 +28,15 @@ function renderBackButton({canGoBack, onPress}) {
 
 function guardScreen({route, children}) {
   const {needs = [], paid} = SCREENS.find((screen) => screen.name === route.name);
+  const slotId = route.params?.slotId;
+  const holdsPatientData = Boolean(slotId) || needs.some((kind) => LOCKED_KINDS.includes(kind));
   return (
     <CrashBoundary screen={route.name}>
-      <StorageGate kinds={needs}>
-        <SlotGate slotId={route.params?.slotId}>{paid ? <PaidGate>{children}</PaidGate> : children}</SlotGate>
-      </StorageGate>
+      <LockGate holdsPatientData={holdsPatientData}>
+        <StorageGate kinds={needs}>
+          <SlotGate slotId={slotId}>{paid ? <PaidGate>{children}</PaidGate> : children}</SlotGate>
+        </StorageGate>
+      </LockGate>
     </CrashBoundary>
   );
 }

@@ -3,6 +3,7 @@ import {ADULT_AGE, isChild} from '../../common/age.js';
 import {weightEntry} from '../../common/weight.js';
 import {DosingWeightField} from '../calculators/fields/DosingWeightField.js';
 import {Notice} from '../components/Notice.js';
+import {useLock} from '../lock/useLock.js';
 import {patientLabel} from '../patients/patientLabel.js';
 import {PatientPicker} from '../patients/PatientPicker.js';
 import {useSlots} from '../patients/useSlots.js';
@@ -10,7 +11,9 @@ import {useSlots} from '../patients/useSlots.js';
 /** The weight to dose by: typed, or from a sheet. No other part of a card reads the patients. */
 export function CodeWeight({code, audience, change}) {
   const {t} = useTranslation();
-  const slots = useSlots();
+  const {isLocked} = useLock();
+  const allSlots = useSlots();
+  const slots = isLocked ? [] : allSlots;
   const slot = slots.find(({id}) => id === code.slotId);
   const isWrongAge = Boolean(slot?.age) && audience === (isChild(slot.age) ? 'adult' : 'child');
 

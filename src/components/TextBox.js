@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {useActivity} from '../services/useActivity.js';
 import {Row} from './Layout.js';
 import {TOUCH_TARGET} from './Touchable.js';
 
@@ -8,8 +9,9 @@ import {TOUCH_TARGET} from './Touchable.js';
 const AS_TYPED = {autoCorrect: false, spellCheck: false, autoComplete: 'off', importantForAutofill: 'no'};
 
 /** The outlined box that she types in, with room for something at its `start` and `end`. */
-export function TextBox({start, end, invalid, onFocus, onBlur, ...props}) {
+export function TextBox({start, end, invalid, onChangeText, onFocus, onBlur, ...props}) {
   const {colors, type} = useTheme();
+  const noteActivity = useActivity();
   const [isFocused, setIsFocused] = useState(false);
   const restingColor = isFocused ? colors.primary : colors.outline;
   const {fontFamily, fontSize} = type.body;
@@ -26,6 +28,10 @@ export function TextBox({start, end, invalid, onFocus, onBlur, ...props}) {
       <TextInput
         {...AS_TYPED}
         placeholderTextColor={colors.onSurfaceVariant}
+        onChangeText={(text) => {
+          noteActivity();
+          onChangeText(text);
+        }}
         onFocus={() => {
           setIsFocused(true);
           onFocus?.();

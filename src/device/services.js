@@ -4,6 +4,7 @@ import {storeBilling} from '../billing/storeBilling.js';
 import {createCamera} from './camera.js';
 import {createCrashes} from './crashes.js';
 import {DatePicker} from './DatePicker.js';
+import {createDeviceLock} from './deviceLock.js';
 import {createKeepAwake} from './keepAwake.js';
 import {keychainSecrets} from './keychainSecrets.js';
 import {createMetronome} from './metronome.js';
@@ -32,6 +33,7 @@ export function createDeviceServices() {
     rhythmModel: createRhythmModel(),
     clipboard: {copy: (text) => Clipboard.setString(text)},
     crashes: createCrashes(),
+    deviceLock: createDeviceLock(),
     DatePicker,
   };
 }

@@ -2,6 +2,7 @@ import {AccountSection} from '../account/AccountSection.js';
 import {SubscriptionSection} from '../billing/SubscriptionSection.js';
 import {Screen} from '../components/Screen.js';
 import {CeExportSection} from '../credentials/CeExportSection.js';
+import {LockSection} from '../lock/LockSection.js';
 import {SyncSection} from '../sync/SyncSection.js';
 import {TelemetrySection} from '../telemetry/TelemetrySection.js';
 import {AboutSection} from './AboutSection.js';
@@ -14,6 +15,7 @@ export function SettingsScreen() {
     <Screen>
       <ProfileSection />
       <UnitsSection />
+      <LockSection />
       <AccountSection />
       <SubscriptionSection />
       <SyncSection />

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {Dialog} from '../../components/Dialog.js';
+import {PatientData} from '../../lock/PatientData.js';
 import {patientLabel} from '../../patients/patientLabel.js';
 import {PatientPicker} from '../../patients/PatientPicker.js';
 import {useSlotIds} from '../../patients/useSlots.js';
@@ -26,7 +27,7 @@ export function PatientChoice({slot, onChange}) {
   }
 
   return (
-    <>
+    <PatientData>
       <Chosen
         icon="bed-outline"
         name={slot ? patientLabel(slot, t) : t('patient.none')}
@@ -38,6 +39,6 @@ export function PatientChoice({slot, onChange}) {
           <PatientPicker hint={t('calculators.patient.hint')} value={slot?.id ?? null} onChange={choose} />
         </Dialog>
       )}
-    </>
+    </PatientData>
   );
 }
