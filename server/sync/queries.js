@@ -1,11 +1,18 @@
-export async function selectRecordsSince(database, userId, cursor, limit) {
+import {RECORDS_PER_PAGE} from '../../common/sync/limits.js';
+import {SELECT_PURCHASES_OF, toPurchase} from '../billing/queries.js';
+
+/** Her purchases come along, because a trip to the database is most of what the server's busiest call costs. */
+export async function selectPageAndPurchases(database, userId, cursor) {
   const {rows} = await database.query({
-    name: 'selectRecordsSince',
-    text: `SELECT kind, id, revision, record FROM synced_records
-           WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT $3`,
-    values: [userId, cursor, limit],
+    name: 'selectPageAndPurchases',
+    text: `WITH hers AS (${SELECT_PURCHASES_OF}),
+                page AS (SELECT kind, id, revision, record FROM synced_records
+                         WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT ${RECORDS_PER_PAGE})
+           SELECT (SELECT coalesce(json_agg(hers), '[]') FROM hers) AS purchases,
+                  (SELECT coalesce(json_agg(page ORDER BY revision), '[]') FROM page) AS records`,
+    values: [userId, cursor],
   });
-  return rows;
+  return {records: rows[0].records, purchases: rows[0].purchases.map(toPurchase)};
 }
 
 /** Makes her phones take turns until the transaction ends. False if the account is gone. */

@@ -34,7 +34,7 @@ export async function storeChanges(client, userId, changes) {
   await upsertRecords(client, userId, changed);
   await refuseIfOverfull(client, userId, changed);
 
-  const profile = changed.find(({kind, record}) => kind === 'profile' && record);
+  const profile = changed.find(({kind, record}) => kind === 'profile' && record?.role);
   if (profile) {
     await updateRole(client, userId, profile.record.role);
   }
