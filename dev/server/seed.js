@@ -1,3 +1,5 @@
+import {seedCommunity} from './sampleCommunity.js';
+
 /** They sign in as anyone does. Their codes arrive in the dev inbox. */
 export const TEST_LOGINS = [
   {email: 'nurse@example.com', role: 'rn', handle: 'test_nurse'},
@@ -9,4 +11,5 @@ export async function seed(pool) {
     const sql = 'INSERT INTO users (email, role, handle) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING';
     await pool.query(sql, [email, role, handle]);
   }
+  await seedCommunity(pool);
 }
