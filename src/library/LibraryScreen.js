@@ -1,7 +1,6 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../components/EmptyState.js';
-import {Column} from '../components/Layout.js';
 import {ListScreen} from '../components/ListScreen.js';
 import {Notice} from '../components/Notice.js';
 import {SearchField} from '../components/SearchField.js';
@@ -10,7 +9,7 @@ import {Chips} from './Chips.js';
 import {EntryCard} from './EntryCard.js';
 import {NoMatch} from './NoMatch.js';
 import {PillFilters} from './PillFilters.js';
-import {isOnlyPartOfImprints} from './search/terms.js';
+import {favoriteRows, resultRows} from './rows.js';
 import {useCatalog} from './useCatalog.js';
 import {useFavorites} from './useFavorites.js';
 import {useSearch} from './useSearch.js';
@@ -19,33 +18,18 @@ import {WritingTools} from './WritingTools.js';
 const KIND_CHIPS = ['pill', 'icd10', 'abbr', 'jargon', 'range', 'audit'];
 
 function renderRow({item}) {
-  return item.heading ? <Section title={item.heading} /> : <EntryCard entry={item} />;
-}
-
-function underHeading(heading, entries) {
-  return entries.length > 0 ? [{id: heading, heading}, ...entries] : [];
-}
-
-function AboveResults({text, result, kind, pillLook, onChange}) {
-  const {t} = useTranslation();
-  const {entries, isCorrected} = result;
-  return (
-    <Column>
-      {kind === 'pill' && <PillFilters value={pillLook} onChange={(look) => onChange({pillLook: look})} />}
-      {isCorrected && entries.length > 0 && <Notice text={t('library.corrected')} />}
-      {isOnlyPartOfImprints(entries, text) && <Notice tone="caution" text={t('library.pill.notExact')} />}
-      {entries.some((entry) => entry.kind === 'pill') && <Notice icon="pill" text={t('library.pill.partial')} />}
-    </Column>
-  );
+  if (item.heading) {
+    return <Section title={item.heading} />;
+  }
+  return item.notice ? <Notice {...item.notice} /> : <EntryCard entry={item} />;
 }
 
 export function LibraryScreen() {
   const {t} = useTranslation();
   const list = useRef(null);
   const catalog = useCatalog();
-  const {starred, recent, collections} = useFavorites(catalog);
-  const {text, kind, pillLook, result, change, showMore} = useSearch(catalog, collections);
-  const favoriteRows = [...underHeading(t('library.starred'), starred), ...underHeading(t('library.recent'), recent)];
+  const favorites = useFavorites(catalog);
+  const {text, kind, pillLook, result, change, showMore} = useSearch(catalog, favorites.collections);
 
   function ask(changes) {
     change(changes);
@@ -69,7 +53,7 @@ export function LibraryScreen() {
         </>
       }
       gap={8}
-      data={result?.entries ?? favoriteRows}
+      data={result ? resultRows(result, text, t) : favoriteRows(favorites, t)}
       // The default would take an entry's `key`, which two entries can share.
       keyExtractor={({id}) => id}
       renderItem={renderRow}
@@ -79,7 +63,7 @@ export function LibraryScreen() {
       onEndReached={result?.hasMore ? showMore : undefined}
       ListHeaderComponent={
         result ? (
-          <AboveResults text={text} result={result} kind={kind} pillLook={pillLook} onChange={ask} />
+          kind === 'pill' && <PillFilters value={pillLook} onChange={(look) => ask({pillLook: look})} />
         ) : (
           <WritingTools />
         )

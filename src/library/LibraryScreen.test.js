@@ -32,6 +32,11 @@ test('a pill comes with the warning to confirm it', async () => {
   expect(screen.getByText('The pill set is partial. Confirm a match with pharmacy.')).toBeOnTheScreen();
 });
 
+test('part of an imprint is not passed off as a match', async () => {
+  await searchFor('norvasc 1');
+  expect(screen.getByText(/^No imprint is exactly that/)).toBeOnTheScreen();
+});
+
 test('a color leaves out the pills of other colors', async () => {
   await searchFor('a 04');
   await tap('Pills', 'Pink');

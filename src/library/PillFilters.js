@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {Column} from '../components/Layout.js';
 import {Chips} from './Chips.js';
 import {PILL_COLORS, SHAPE_GROUPS} from './pillLooks.js';
 
 export function PillFilters({value, onChange}) {
   const {t} = useTranslation();
   return (
-    <>
+    <Column>
       <Chips
         label={t('library.pill.color')}
         anyLabel={t('library.pill.anyColor')}
@@ -22,6 +23,6 @@ export function PillFilters({value, onChange}) {
         value={value.shapeGroup}
         onChange={(shapeGroup) => onChange({...value, shapeGroup})}
       />
-    </>
+    </Column>
   );
 }

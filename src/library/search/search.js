@@ -8,13 +8,14 @@ import {
   wordsOfTitle,
   wordsWithTypos,
 } from './matchers.js';
-import {nameOf, wordsOf} from './terms.js';
+import {keywordsOf, nameOf} from './terms.js';
 
 export const PAGE_SIZE = 30;
 // The longest ICD-10 title fits.
 export const LONGEST_QUERY = 250;
 
-const PARTIAL_MATCHERS = [startOfName, wordsOfTitle, wordsOfDetail];
+// "E 01" is a code, and not the starts of two words.
+const SPACED_CODE = /^[a-z]\W+\d\d/i;
 
 /** The first `limit` entries whose rows are in every list. */
 function entriesInAll(collection, lists, limit) {
@@ -68,14 +69,15 @@ function exactKeysFirst(entries, {text, name}) {
 
 function findMatches(text, {favorites, collections, ...options}) {
   const all = [...favorites, ...collections];
-  const query = {text, name: nameOf(text), words: [...new Set(wordsOf(text))]};
+  const query = {text, name: nameOf(text), words: keywordsOf(text)};
   if (query.name === '') {
     return {entries: text === '' ? gather(passesOver(all, [everything]), query, options) : []};
   }
+  const partial = SPACED_CODE.test(text) ? [startOfName] : [startOfName, wordsOfTitle, wordsOfDetail];
   const passes = [
     ...passesOver(all, [wholeName]),
-    ...passesOver(favorites, PARTIAL_MATCHERS),
-    ...passesOver(collections, PARTIAL_MATCHERS),
+    ...passesOver(favorites, partial),
+    ...passesOver(collections, partial),
   ];
   const entries = gather(passes, query, options);
   if (entries.length > 0) {
@@ -83,7 +85,8 @@ function findMatches(text, {favorites, collections, ...options}) {
   }
   // A real word is never corrected: dysphasia is not dysphagia.
   const unknownWords = query.words.filter((word) => !all.some((collection) => knowsWord(collection, word)));
-  return {entries: gather(passesOver(all, [wordsWithTypos]), {...query, unknownWords}, options), isCorrected: true};
+  const correcting = unknownWords.length > 0 ? [wordsWithTypos] : [];
+  return {entries: gather(passesOver(all, correcting), {...query, unknownWords}, options), isCorrected: true};
 }
 
 /**

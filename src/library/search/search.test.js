@@ -27,6 +27,9 @@ test.each([
   ['SpO₂', 'SpO2'],
   ['Guillain-Barré syndrome', 'G61.0'],
   ['athlete’s foot', 'B35.3'],
+  ['cancer of the prostate', 'C61'],
+  ['adls', 'ADL'],
+  ['furosemide 80mg', '3171 V'],
   ['d/c', 'D/C'],
   ['d&c', 'D&C'],
 ])('"%s" finds %s first', (text, first) => {
@@ -60,6 +63,10 @@ test('a real word is not corrected into another', () => {
 
 test.each(['L485', 'L448', '1484', 'I05.9', 'I50.99'])('%s, one slip from a real code, finds nothing', (text) => {
   expect(found(text)).toEqual([]);
+});
+
+test('a code typed with a space is not read as words', () => {
+  expect(found('c 19', {kind: 'icd10'})).not.toContain('U07.1');
 });
 
 test('an imprint finds only pills that carry it', () => {

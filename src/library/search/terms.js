@@ -1,6 +1,8 @@
-// A decimal stays whole, so that "5" never finds 2.5 mg.
-const WORD = /\d+\.\d+|[a-z0-9]+/g;
+// A decimal stays whole, so that "5" never finds 2.5 mg. "50mg" is two words.
+const WORD = /\d+\.\d+|\d+(?=mc?g)|[a-z0-9]+/g;
 const UNSPOKEN = /[\u0300-\u036f]|['’]|,(?=\d{3})/g;
+const FILLERS = ['and', 'for', 'in', 'of', 'or', 'the', 'to'];
+const TAKES_A_PLURAL = /^[A-Z]{3,}$/;
 
 function plainText(text) {
   return text.normalize('NFKD').toLowerCase().replace(UNSPOKEN, '').replaceAll('μ', 'u');
@@ -8,6 +10,12 @@ function plainText(text) {
 
 export function wordsOf(text) {
   return plainText(text).match(WORD) ?? [];
+}
+
+/** The words of a search that a match must have, so that "cancer of the lung" finds "lung cancer". */
+export function keywordsOf(text) {
+  const words = [...new Set(wordsOf(text))];
+  return words.filter((word, index) => index === 0 || !FILLERS.includes(word));
 }
 
 /** A key, code or imprint with its case, dots and spaces gone: "I50.9" and "i 509" are both "i509". */
@@ -37,7 +45,7 @@ function textsOf(entry) {
   const {kind, key, body, code, aliases = [], values = []} = entry;
   switch (kind) {
     case 'abbr':
-      return {names: [key], title: [body], detail: []};
+      return {names: TAKES_A_PLURAL.test(key) ? [key, `${key}s`] : [key], title: [body], detail: []};
     case 'pill':
       return {names: readingsOf(key), title: [body, ...aliases], detail: []};
     case 'icd10':
