@@ -2,22 +2,25 @@ import {blaming, textsIn} from './downloads.js';
 
 const ORDER_FILE_NAME = /^icd10cm[-_]order[-_](?!.*addenda).*\.txt$/i;
 // Fixed columns: order number, code, 1 if billable, short title, full title.
-const LINE = /^(?<order>\d{5}) (?<code>[A-Z][A-Z\d]{2}[A-Z\d ]{4}) (?<billable>[01]) .{60} (?<title>\S.*)$/;
+const LINE = /^(?<order>\d{5}) (?<code>[A-Z][A-Z\d]{2}[A-Z\d ]{4}) (?<billable>[01]) .{60} (?<title>\S\P{Cc}*)$/u;
 const LAST_CATEGORY = 'Z99';
 
 function readLines(text) {
-  return text.split(/\r\n|\r|\n/).flatMap((line, index) => {
-    if (line.trim() === '') {
-      return [];
-    }
-    const fields = LINE.exec(line.trim())?.groups;
-    if (!fields) {
-      throw new Error(
-        `line ${index + 1} is not a line of the ICD-10-CM order file. Give icd10cm_order_YEAR.txt, saved as UTF-8, or its zip.`,
-      );
-    }
-    return {...fields, code: fields.code.trim()};
-  });
+  return text
+    .normalize('NFKC')
+    .split(/\r\n|\r|\n/)
+    .flatMap((line, index) => {
+      if (line.trim() === '') {
+        return [];
+      }
+      const fields = LINE.exec(line.trim())?.groups;
+      if (!fields) {
+        throw new Error(
+          `line ${index + 1} is not a line of the ICD-10-CM order file. Give icd10cm_order_YEAR.txt, saved as UTF-8, or its zip.`,
+        );
+      }
+      return {...fields, code: fields.code.trim()};
+    });
 }
 
 function checkIsWhole(lines) {
