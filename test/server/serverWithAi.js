@@ -1,0 +1,48 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {answerWithSample, startAiStandIn} from '../../dev/server/devAi.js';
+import {grantAccess} from './grantAccess.js';
+import {startServer} from './server.js';
+
+export const QUIZ = {kind: 'quiz', role: 'rn', topic: 'heart failure'};
+
+/** The real server, calling a stand-in AI over HTTP. A test sets `ai.answer`, and reads `ai.requests`. */
+export async function startServerWithAi(settings) {
+  const ai = {answer: answerWithSample, requests: []};
+  const standIn = await startAiStandIn((request, response) => {
+    ai.requests.push(request);
+    return ai.answer(request, response);
+  });
+  const server = await startServer({settings: {AI_URL: standIn.url, ...settings}});
+
+  async function subscriber(copy = server) {
+    const nurse = await copy.signIn();
+    await grantAccess(copy, nurse.id);
+    return nurse;
+  }
+
+  function startCopy(ownSettings) {
+    return startServer({databaseUrl: server.databaseUrl, settings: {AI_URL: standIn.url, ...ownSettings}});
+  }
+
+  function resetAi() {
+    Object.assign(ai, {answer: answerWithSample, requests: []});
+  }
+
+  async function stop() {
+    await server.stop();
+    await standIn.stop();
+  }
+
+  return {server, ai, aiUrl: standIn.url, subscriber, startCopy, resetAi, stop};
+}
+
+export async function waitForJob(nurse, jobId) {
+  const reply = await nurse.get(`/study/${jobId}`);
+  return reply.status === 202 ? sleep(10).then(() => waitForJob(nurse, jobId)) : reply;
+}
+
+/** Asks as the app does, and gives the last reply. */
+export async function study(nurse, changes) {
+  const started = await nurse.post('/study', {...QUIZ, ...changes});
+  return started.status === 202 ? waitForJob(nurse, started.body.jobId) : started;
+}
