@@ -1,0 +1,13 @@
+import abbreviations from '../../../json/library/abbr.json' with {type: 'json'};
+
+/** A flashcard for each of the Library's abbreviations. */
+export function abbreviationCards(t) {
+  const question = t('study.flashcard.meaning');
+  return abbreviations.map(({id, key, body, doNotUse, writeInstead}) => ({
+    id,
+    term: key,
+    question,
+    answers: body.split('; '),
+    note: doNotUse && {tone: 'caution', text: t('study.flashcard.doNotUse', {writeInstead})},
+  }));
+}
