@@ -30,6 +30,7 @@ export const SCREENS = [
   'EthicsTopic',
   'Friends',
   'GivenEarlier',
+  'Glance',
   'Handle',
   'Home',
   'LabAnalyte',
@@ -56,10 +57,13 @@ export const SCREENS = [
   'Paywall',
   'Privacy',
   'Renewal',
+  'Rhythm',
+  'RhythmHistory',
   'Role',
   'RowSetup',
   'RowValue',
   'SaveTemplate',
+  'SavedRhythm',
   'Settings',
   'Sheet',
   'SheetDrip',
@@ -73,8 +77,9 @@ export const SCREENS = [
   'StudyTopic',
   'Templates',
   'Terms',
-  'Unionize',
-  'UnionizeTopic',
 ];
+
+// Reading about unions is her own business. No event is made on these screens, not even for a crash.
+export const PRIVATE_SCREENS = ['Unionize', 'UnionizeTopic'];
 
 export const MAX_EVENTS = 50;

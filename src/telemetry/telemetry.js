@@ -1,5 +1,7 @@
 import {hasAccess} from '../../common/entitlement.js';
+import {PRIVATE_SCREENS} from '../../common/telemetryLists.js';
 import {ENTITLEMENT_ID} from '../billing/subscription.js';
+import {allowedEvents} from './allowlist.js';
 
 export const TELEMETRY_ID = 'telemetry';
 const EVENTS_PER_FLUSH = 25;
@@ -11,6 +13,7 @@ const EVENTS_PER_FLUSH = 25;
 export function createTelemetry({api, stores: {thisPhone, entitlement}, clock}) {
   let held = [];
   let screenInFront;
+  let lastCounted;
   let lastFlush = Promise.resolve();
 
   const saved = () => ({isOn: true, events: [], ...thisPhone.get(TELEMETRY_ID), id: TELEMETRY_ID});
@@ -26,7 +29,7 @@ export function createTelemetry({api, stores: {thisPhone, entitlement}, clock}) 
     const events = held;
     held = [];
     if (events.length > 0) {
-      await changeSaved((earlier) => require('./allowlist.js').allowedEvents([...earlier, ...events]));
+      await changeSaved((earlier) => allowedEvents([...earlier, ...events]));
     }
   }
 
@@ -56,8 +59,10 @@ export function createTelemetry({api, stores: {thisPhone, entitlement}, clock}) 
     appOpened: () => track({event: 'appOpened'}),
 
     screenViewed(screen) {
-      if (screen !== screenInFront) {
-        screenInFront = screen;
+      screenInFront = screen;
+      // Coming back from a private screen isn't counted either, or the repeat would give it away.
+      if (screen !== lastCounted && !PRIVATE_SCREENS.includes(screen)) {
+        lastCounted = screen;
         track({event: 'screenViewed', screen});
       }
       if (held.length >= EVENTS_PER_FLUSH) {
@@ -65,9 +70,11 @@ export function createTelemetry({api, stores: {thisPhone, entitlement}, clock}) 
       }
     },
 
-    crashed(error, screen = screenInFront) {
-      track({event: 'crashed', screen, errorCode: error?.name ?? 'other'});
-      return flush();
+    async crashed(error, screen = screenInFront) {
+      if (!PRIVATE_SCREENS.includes(screen)) {
+        track({event: 'crashed', screen, errorCode: error?.name ?? 'other'});
+        await flush();
+      }
     },
   };
 }

@@ -1,4 +1,4 @@
-import {SCREENS as LISTED_SCREENS} from '../../common/telemetryLists.js';
+import {PRIVATE_SCREENS, SCREENS as LISTED_SCREENS} from '../../common/telemetryLists.js';
 import {openSignedIn} from '../../test/account.js';
 import {openApp, relaunch, setAppState, tap} from '../../test/app.js';
 import {testSlot} from '../../test/patients.js';
@@ -11,8 +11,8 @@ function sentEvents({network}) {
   return network.server.requestsTo('POST /telemetry').flatMap(({body}) => body.events);
 }
 
-test('every screen is on the list of those that an event may name', () => {
-  expect([...LISTED_SCREENS].sort()).toEqual(SCREENS.map(({name}) => name).sort());
+test('every screen is listed, either as one that an event may name or as private', () => {
+  expect([...LISTED_SCREENS, ...PRIVATE_SCREENS].sort()).toEqual(SCREENS.map(({name}) => name).sort());
 });
 
 test('leaving the app sends the screens that she saw', async () => {
@@ -20,6 +20,27 @@ test('leaving the app sends the screens that she saw', async () => {
   await tap('Settings');
   await setAppState('background');
   expect(sentEvents(phone)).toContainEqual({event: 'screenViewed', screen: 'Settings', tier: 'pro'});
+});
+
+test('a visit to Unionize leaves no trace', async () => {
+  const phone = await openApp();
+  await setAppState('background');
+  const before = sentEvents(phone);
+  await tap('Unionize', 'Go back');
+  await setAppState('background');
+  expect(sentEvents(phone)).toEqual(before);
+});
+
+test('a crash in Unionize is not reported', async () => {
+  const phone = await openApp();
+  await tap('Unionize');
+  await phone.crashes.throwUncaught(new TypeError());
+  await setAppState('background');
+  expect(
+    sentEvents(phone)
+      .map(({event}) => event)
+      .sort(),
+  ).toEqual(['appOpened', 'screenViewed']);
 });
 
 test('events go without her token', async () => {
