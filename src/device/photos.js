@@ -1,3 +1,6 @@
 export function createPhotos() {
-  return {};
+  return {
+    /** A photo from the gallery (see toPhoto.js), or null if she chose none. Rejects a file that isn't a picture. */
+    pick: () => require('./pickPhoto.js').pickPhoto(),
+  };
 }

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Card} from '../../components/Card.js';
+import {Column, Row} from '../../components/Layout.js';
+import {Text} from '../../components/Text.js';
+
+const INTERVALS = {pr: 'prMs', qrs: 'qrsMs', qt: 'qtMs', qtc: 'qtcMs'};
+
+function Measurement({name, value, unit}) {
+  const {t} = useTranslation();
+  const label = t(`rhythm.measures.${name}`);
+  const isMeasured = value !== null;
+  const shown = isMeasured ? `${value} ${t(`rhythm.units.${unit}`)}` : t('rhythm.result.notMeasured');
+  return (
+    <Column accessible role="group" aria-label={`${label}: ${shown}`} gap={0} style={styles.cell}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <Text variant={isMeasured ? 'title' : 'small'}>{shown}</Text>
+    </Column>
+  );
+}
+
+export function Measurements({record}) {
+  return (
+    <Card>
+      <Row wrap style={styles.cells}>
+        <Measurement name={record.rateEntered ? 'rateEntered' : 'rate'} value={record.rateBpm} unit="bpm" />
+        {Object.entries(INTERVALS).map(([name, field]) => (
+          <Measurement key={name} name={name} value={record[field]} unit="ms" />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: {alignItems: 'flex-start'},
+  cell: {minWidth: '30%', maxWidth: '100%'},
+});
