@@ -109,3 +109,11 @@ for (const token of [undefined, 'unknown', 7]) {
     assert.equal(error.message, 'notSignedIn');
   });
 }
+
+test('a copy that cannot reach its database leaves a phone free to try again', async (context) => {
+  const copy = await startServer({databaseUrl: `${first.databaseUrl}_missing`});
+  const socket = openSocket(context, copy, 'any');
+  context.after(copy.stop);
+  await next(socket.io, 'reconnect_attempt');
+  assert.equal(socket.active, true);
+});

@@ -24,13 +24,14 @@ export function HandleScreen({route}) {
   const {errorFor, saveButton} = useSaveAttempt(errors, () =>
     send(values.handle, () => api.put('/handle', {...values, role})),
   );
+  const refusal = progress.text === values?.handle ? progress.failure : undefined;
 
   return (
-    <Screen footer={<SendButton label={t('common.save')} {...saveButton} {...progress} />}>
+    <Screen footer={<SendButton label={t('common.save')} {...saveButton} isSending={progress.isSending} />}>
       <TextField
         label={t('community.handle.label')}
         hint={t('community.handle.hint', HANDLE_LENGTH)}
-        error={errorFor('handle')}
+        error={errorFor('handle') ?? refusal}
         start={<Text tone="muted">@</Text>}
         value={entry.handle}
         onChangeText={(handle) => change({handle})}

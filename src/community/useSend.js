@@ -20,7 +20,7 @@ export function useSend(onSent) {
     }
     setProgress({isSending: true});
     const result = await call();
-    setProgress({failure: result.error && t(refusalKey(result, i18n))});
+    setProgress({text, failure: result.error && t(refusalKey(result, i18n))});
     if (!result.error && navigation.isFocused()) {
       onSent();
     }

@@ -43,7 +43,15 @@ test('a taken handle says so, and stays in the field', async () => {
   expect(screen.getByLabelText('Handle')).toHaveDisplayValue('Lark');
 });
 
-test('a search result can be asked, and then withdrawn', async () => {
+test('that a handle is taken goes once she types another', async () => {
+  const {server} = await openFriends({me: {handle: null}});
+  server.route('PUT /handle', () => refuse(409, 'handleTaken'));
+  await pickHandle('Lark');
+  await type('Handle', 'Lark2');
+  expect(screen.queryByText('That handle is taken. Try another.')).toBeNull();
+});
+
+test('once she has asked a search result, it offers Withdraw', async () => {
   const {server, lists} = await openFriends();
   server.route('POST /friends/requests', ({body}) => {
     lists.outgoing = [{...COLLEAGUE, id: body.userId}];
