@@ -5,7 +5,7 @@ import {SAMPLES_PER_MM} from './samples.js';
 const STRIDE = 4;
 const PER_MM = SAMPLES_PER_MM / STRIDE;
 // Log odds that a picture with a level strip is the right way up.
-const USUALLY_UPRIGHT = 5;
+const USUALLY_UPRIGHT = 6;
 
 function skewOf(values) {
   const power = sum(values.map((value) => Math.abs(value * value * value)));
@@ -42,11 +42,12 @@ function upsideDown(sample) {
 /** The samples in the order of time and the right way up, and how sure that is, from 0.5 to 1. */
 export function rightWayUp(found) {
   const [first, last] = [found[0], found.at(-1)];
-  const isMirrored = (last.x - first.x) * first.upY - (last.y - first.y) * first.upX > 0;
+  const {upX, upY} = found[Math.floor(found.length / 2)];
+  const isMirrored = (last.x - first.x) * upY - (last.y - first.y) * upX > 0;
   const samples = isMirrored ? found.toReversed() : found;
   const isLevel = Math.abs(last.x - first.x) > Math.abs(last.y - first.y);
   const {qrsUp, wavesUp, tAfterQrs} = uprightSigns(samples);
-  const odds = 2 * qrsUp + 2 * wavesUp + 5 * tAfterQrs + (isLevel ? USUALLY_UPRIGHT : 0);
+  const odds = 3 * qrsUp + 4 * wavesUp + 10 * tAfterQrs + (isLevel ? USUALLY_UPRIGHT : 0);
   return {
     samples: odds >= 0 ? samples : samples.map(upsideDown).reverse(),
     certainty: 1 / (1 + Math.exp(-Math.abs(odds))),

@@ -1,11 +1,11 @@
-import {OUTSIDE, transposed} from './planes.js';
+import {OUTSIDE} from './planes.js';
 import {inSteps} from './steps.js';
 
 const FAINTEST_EDGE = 20;
 
 /** From `first` inward, leaves only the ink that is darker than the surface just before it. */
 function eraseFromEnd(ink, light, first, step, length) {
-  const surface = Math.max(light[first - step], light[first - 3 * step]);
+  const surface = Math.max(light[first - step], light[first - 3 * step], light[first - 7 * step]);
   if (surface > OUTSIDE && light[first - step] !== OUTSIDE) {
     for (let at = first, end = first + length * step; at !== end; at += step) {
       const contrast = (255 * (surface - light[at])) / surface;
@@ -34,7 +34,5 @@ function eraseInColumn({data, height, xStep, yStep}, light, x, reach) {
 
 /** The dark side of the paper's edge or of a sharp shadow looks like ink, but real ink has paper on both sides. */
 export function* eraseEdges(ink, light, reach) {
-  for (const view of [ink, transposed(ink)]) {
-    yield* inSteps(view.width, view.height, (x) => eraseInColumn(view, light.data, x, Math.round(reach)));
-  }
+  yield* inSteps(ink.width, ink.height, (x) => eraseInColumn(ink, light.data, x, Math.round(reach)));
 }

@@ -41,7 +41,9 @@ function gridInk(inks, box) {
       return 0;
     }
     const repeat = repeats[Math.floor((x * repeats.length) / inks.length)];
-    return Math.min(own, Math.max(around(x - repeat), around(x + repeat)));
+    const twin = Math.max(around(x - repeat), around(x + repeat));
+    // Far more ink than its twin means that the trace runs along this line, and has covered much of it.
+    return own > 1.6 * twin ? 0.6 * twin : Math.min(own, twin);
   });
 }
 

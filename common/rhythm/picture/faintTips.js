@@ -1,10 +1,11 @@
 // A heated stylus barely marks the paper during a QRS. What is left is a break in the line, with a tip above or below.
-import {chunks, median, valueAt} from './numbers.js';
+import {chunks, median, rangeOf, valueAt} from './numbers.js';
 
 const WEAK_SHARE = 0.6;
 const WIDEST_BREAK_MM = 3.5;
-const TALLEST_WAVE_MM = 18;
+const TALLEST_WAVE_MM = 22;
 const BESIDE_MM = 1.3;
+const FOOT_MM = 0.9;
 const FAINT_SHARE = 0.1;
 
 /** The short stretches, as first and last column, where the line is much fainter than it is nearby. */
@@ -58,19 +59,29 @@ function tipOf(ink, left, rows, {first, last}, way, faint, pxPerMm) {
   return tip.column ? [tip] : [];
 }
 
-/** Redraws each break in the centre line, in place, through the tips that belong to it. */
-export function addFaintTips(ink, {left, noise}, rows, pxPerMm) {
-  for (const gap of breaksIn(ink, left, rows, pxPerMm)) {
-    const faint = Math.max(FAINT_SHARE * gap.pen, noise, 4);
-    const tips = [-1, 1].flatMap((way) => tipOf(ink, left, rows, gap, way, faint, pxPerMm));
-    if (tips.length > 0) {
-      const [start, end] = [gap.first - 2, gap.last + 2].map((column) => ({column, y: rows[column]}));
-      [start, ...tips.sort((a, b) => a.column - b.column), end].reduce((from, to) => {
-        for (let column = from.column + 1; column <= to.column; column++) {
-          rows[column] = from.y + ((to.y - from.y) * (column - from.column)) / (to.column - from.column);
-        }
-        return to;
-      });
+function redraw(rows, {first, last, tips}, pxPerMm) {
+  const foot = Math.round(FOOT_MM * pxPerMm);
+  const feet = [Math.max(first - 2, tips[0].column - foot), Math.min(last + 2, tips.at(-1).column + foot)];
+  const [start, end] = feet.map((column) => ({column, y: rows[column]}));
+  [...tips, end].forEach((to, index) => {
+    const from = tips[index - 1] ?? start;
+    for (let column = from.column + 1; column <= to.column; column++) {
+      rows[column] = from.y + ((to.y - from.y) * (column - from.column)) / (to.column - from.column);
     }
-  }
+  });
+}
+
+/** Redraws each break in the centre line, in place, through the tips that belong to it. Says how many it redrew. */
+export function addFaintTips(ink, {left, noise}, rows, pxPerMm) {
+  const breaks = breaksIn(ink, left, rows, pxPerMm).map((gap) => {
+    // Erasing a dark grid line leaves a break too, but a narrow or level one, with scraps of the line beside it.
+    const isLevel = rangeOf(rows.slice(gap.first - 2, gap.last + 3)) < 0.4 * pxPerMm;
+    const caution = (gap.last - gap.first < 0.5 * pxPerMm ? 2 : 1) * (isLevel ? 1.5 : 1);
+    const faint = caution * Math.max(FAINT_SHARE * gap.pen, noise, 4);
+    const tips = [-1, 1].flatMap((way) => tipOf(ink, left, rows, gap, way, faint, pxPerMm));
+    return {...gap, tips: tips.sort((a, b) => a.column - b.column)};
+  });
+  const withTips = breaks.filter(({tips}) => tips.length > 0);
+  withTips.forEach((gap) => redraw(rows, gap, pxPerMm));
+  return withTips.length;
 }

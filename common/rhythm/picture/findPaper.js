@@ -4,8 +4,8 @@ import {lineSlope, TILE} from './lineSlope.js';
 import {best, clamp, quantile, spread, sum} from './numbers.js';
 import {transposed} from './planes.js';
 
-const MAX_TILES = 320;
-const MIN_TILE_SPACING = 64;
+const MAX_TILES = 280;
+const MIN_TILE_SPACING = 68;
 const SAME_TILT = 0.1;
 const MAX_SKEW = 0.4;
 

@@ -1,21 +1,28 @@
 import {withoutCalibrationPulse} from './calibrationPulse.js';
 import {rightWayUp} from './direction.js';
 import {TILE} from './lineSlope.js';
-import {halvePlanes, toPlanes} from './planes.js';
+import {toPlanes} from './planes.js';
+import {qualityOf} from './quality.js';
 import {readMonitor} from './readMonitor.js';
 import {readPaper} from './readPaper.js';
 import {longestStretch} from './stretches.js';
+
+const FEWEST_SAMPLES = 200;
 
 function rounded(value, places) {
   return Math.round(value * 10 ** places) / 10 ** places;
 }
 
-function toStrip({source, samples: found}, shrink) {
-  const {samples, certainty} = rightWayUp(withoutCalibrationPulse(longestStretch(found)));
+function toStrip(reading, shrink) {
+  const clear = withoutCalibrationPulse(longestStretch(reading.samples));
+  if (clear.length < FEWEST_SAMPLES) {
+    return null;
+  }
+  const {samples, certainty} = rightWayUp(clear);
   const inPicture = (value) => rounded((value + 0.5) * shrink, 1);
   return {
-    source,
-    quality: certainty,
+    source: reading.source,
+    quality: certainty * qualityOf(samples, reading),
     millivolts: samples.map(({millivolts}) => rounded(millivolts, 3)),
     x: samples.map(({x}) => inPicture(x)),
     y: samples.map(({y}) => inPicture(y)),
@@ -24,10 +31,8 @@ function toStrip({source, samples: found}, shrink) {
   };
 }
 
-function* attempt(read, planes) {
-  const reading = Math.min(planes.grey.width, planes.grey.height) >= TILE ? yield* read(planes) : null;
-  yield;
-  return reading?.samples ? {strip: toStrip(reading, planes.shrink)} : reading;
+function readsLeftToRight({x, y}) {
+  return x.at(-1) - x[0] > Math.abs(y.at(-1) - y[0]);
 }
 
 /**
@@ -36,10 +41,15 @@ function* attempt(read, planes) {
  */
 export function* findStrip(image) {
   const planes = yield* toPlanes(image);
-  return (
-    (yield* attempt(readPaper, planes)) ??
-    (yield* attempt(readMonitor, planes)) ??
-    // The soft, wide lines of a close-up show better at half the size.
-    (yield* attempt(readPaper, yield* halvePlanes(planes))) ?? {reason: 'noStrip'}
-  );
+  if (Math.min(planes.grey.width, planes.grey.height) < TILE) {
+    return {reason: 'noStrip'};
+  }
+  const reading = (yield* readPaper(planes)) ?? (yield* readMonitor(planes));
+  yield;
+  const strip = reading?.samples && toStrip(reading, planes.shrink);
+  // On a turned page there is no telling which row is the rhythm strip.
+  if (strip?.source === 'page' && !readsLeftToRight(strip)) {
+    return {reason: 'severalLeads'};
+  }
+  return strip ? {strip} : {reason: reading?.reason ?? 'noStrip'};
 }

@@ -1,40 +1,25 @@
 import {followLine} from './followLine.js';
-import {chunks, median, quantile, sum, withoutDrift} from './numbers.js';
-import {findStrokes, gapBetween, middleOf} from './strokes.js';
+import {chunks, median, quantile, rangeOf, spread, sum, withoutDrift} from './numbers.js';
+import {LONG_PIECE_MM, piecesOf, withoutScraps} from './pieces.js';
+import {findStrokes, gapBetween, lengthOf, middleOf} from './strokes.js';
 
 const MOST_LINES = 8;
 const SHORTEST_LINE_MM = 35;
-// Printed letters are narrower than this, so text falls apart into shorter pieces.
-const LONG_PIECE_MM = 5;
 const MIN_UNBROKEN_SHARE = 0.55;
-const END_PIECE_MM = 12;
 
-/** The line cut wherever it lifts from the paper by more than `gap` pixels. */
-export function piecesOf(strokes, gap) {
-  const pieces = [];
-  strokes.forEach((stroke, index) => {
-    const before = strokes[index - 1];
-    if (!before || stroke.x - before.x - 1 > gap || gapBetween(before, stroke) > 2 * gap) {
-      pieces.push([]);
-    }
-    pieces[pieces.length - 1].push(stroke);
-  });
-  return pieces;
+/** How far the baseline strays from a straight line. */
+function wanderOf(middles) {
+  const levels = chunks(middles, middles.length / 10).map(median);
+  const straight = spread(levels[0], levels.at(-1), levels.length);
+  return rangeOf(levels.map((level, index) => level - straight[index]));
 }
 
-/** Drops the scraps at either end: a lead's name, a detached calibration pulse, marks on the desk. */
-function withoutScraps(strokes, pxPerMm) {
-  const pieces = piecesOf(strokes, 0.5 * pxPerMm);
-  const isLong = (piece) => piece.length > END_PIECE_MM * pxPerMm;
-  return pieces.slice(pieces.findIndex(isLong), pieces.findLastIndex(isLong) + 1).flat();
-}
-
+/** `swingMm` is the usual height of the waves, and `sharpness` how much steeper than usual the steepest are. */
 function describe(strokes, pxPerMm) {
   const [left, right] = [strokes[0].x, strokes.at(-1).x];
   const middles = strokes.map(middleOf);
-  const swings = chunks(withoutDrift(middles, 8 * pxPerMm), 40 * pxPerMm).map(
-    (part) => Math.max(...part) - Math.min(...part),
-  );
+  const lengths = strokes.map(lengthOf);
+  const swings = chunks(withoutDrift(middles, 8 * pxPerMm), 40 * pxPerMm).map(rangeOf);
   const pieces = piecesOf(strokes, 0.2 * pxPerMm).filter((piece) => piece.length > LONG_PIECE_MM * pxPerMm);
   return {
     strokes,
@@ -42,19 +27,19 @@ function describe(strokes, pxPerMm) {
     right,
     y: median(middles),
     swingMm: quantile(swings, 0.4) / pxPerMm,
-    thicknessMm:
-      quantile(
-        strokes.map(({top, bottom}) => bottom - top + 1),
-        0.3,
-      ) / pxPerMm,
+    heightMm: median(chunks(middles, middles.length / 3).map(rangeOf)) / pxPerMm,
+    wanderMm: wanderOf(middles) / pxPerMm,
+    thicknessMm: quantile(lengths, 0.1) / pxPerMm,
+    sharpness: quantile(lengths, 0.985) / median(lengths),
+    ink: median(strokes.map(({peak}) => peak)),
     unbroken: sum(pieces.map((piece) => piece.length)) / (right - left + 1),
     weight: sum(pieces.flat().map(({darkness}) => darkness)),
   };
 }
 
-/** Every long pen line in the ink, from top to bottom. `swingMm` is the usual height of its waves. */
-export function* findTraces(ink, pxPerMm) {
-  const {columns, noise} = yield* findStrokes(ink);
+/** Every long pen line in the ink, from top to bottom. */
+export function* findTraces(ink, pxPerMm, faintestPen) {
+  const {columns, noise} = yield* findStrokes(ink, pxPerMm, faintestPen);
   const traces = [];
   let shortest = SHORTEST_LINE_MM * pxPerMm;
   for (let tries = 0; tries < MOST_LINES; tries++) {

@@ -4,7 +4,7 @@ import {median} from './numbers.js';
 export const TILE = 36;
 
 const ROWS = 32;
-const COLUMNS = 64;
+const COLUMNS = 56;
 const RIDGE_REACH = 2;
 const STRONGEST_RIDGE = 80;
 const RIDGE_RANGE = 4 * 255;

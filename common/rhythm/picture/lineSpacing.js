@@ -64,7 +64,7 @@ function steadiestChoices(scores, maxMove, moveCost) {
 
 /**
  * The spacing of the lines in overlapping windows of a ripple: perspective and curl change it along the paper.
- * Tries spacings from `least` to `most`, each `step` times the last. Each window is `{x, spacing, score, strengths}`.
+ * Tries spacings from `least` to `most`, each `step` times the last. Each window is `{x, spacing, strengths}`.
  */
 export function* lineSpacing(ripple, {window, least, most, step}) {
   const count = Math.ceil(Math.log(most / least) / Math.log(step));
@@ -82,11 +82,5 @@ export function* lineSpacing(ripple, {window, least, most, step}) {
     maxMove,
     (0.4 * typical) / maxMove ** 2,
   );
-  return windows.map(({x, strengths, scores}, index) => ({
-    x,
-    spacing: spacings[choices[index]],
-    score: scores[choices[index]],
-    clarity: scores[choices[index]] / (sum(strengths) / strengths.length || 1),
-    strengths,
-  }));
+  return windows.map(({x, strengths}, index) => ({x, strengths, spacing: spacings[choices[index]]}));
 }

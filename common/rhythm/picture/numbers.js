@@ -14,6 +14,10 @@ export function median(values) {
   return quantile(values, 0.5);
 }
 
+export function rangeOf(values) {
+  return Math.max(...values) - Math.min(...values);
+}
+
 /** The item with the highest score. */
 export function best(items, scoreOf) {
   const scores = items.map(scoreOf);

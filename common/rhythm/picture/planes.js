@@ -40,7 +40,7 @@ function* halve(plane) {
   return half;
 }
 
-export function* halvePlanes({grey, pen, shrink}) {
+function* halvePlanes({grey, pen, shrink}) {
   return {grey: yield* halve(grey), pen: yield* halve(pen), shrink: 2 * shrink};
 }
 

@@ -1,7 +1,7 @@
 import {centreLine} from './centreLine.js';
 import {findTraces} from './findTraces.js';
 import {inkOnScreen} from './ink.js';
-import {best, chunks, median, quantile} from './numbers.js';
+import {best, chunks, median, quantile, rangeOf} from './numbers.js';
 import {transposed} from './planes.js';
 import {toSamples} from './samples.js';
 import {flatten, transposedSheet} from './sheet.js';
@@ -9,19 +9,30 @@ import {middleOf} from './strokes.js';
 
 // A screen has no millimetres. Taking the picture as this wide gives the trace follower sizes of the right order.
 const PICTURE_MM = 250;
-const FLAT_MM = 1.5;
+const FLAT_MM = 2.5;
+const ROUND_WAVES = 3;
+const FAINTEST_GLOW = 35;
 const USUAL_HEIGHT_MV = 1.2;
 
-/** How much longer a trace's steepest strokes are than its usual ones. The ECG beats the pleth and the breathing. */
-function sharpnessOf({strokes}) {
-  const lengths = strokes.map(({top, bottom}) => bottom - top + 1);
-  return quantile(lengths, 0.98) / median(lengths);
+/** A glowing line has dark screen on both sides. The edge of a light page on a dark desk doesn't. */
+function glows({strokes, ink}, {data, xStep, yStep}, pxPerMm) {
+  const away = Math.round(1.5 * pxPerMm) + 1;
+  const leads = strokes.map((stroke) => {
+    const lightAt = (y) => data[stroke.x * xStep + y * yStep] ?? 0;
+    return lightAt(Math.round(middleOf(stroke))) - Math.max(lightAt(stroke.top - away), lightAt(stroke.bottom + away));
+  });
+  return quantile(leads, 0.3) > Math.max(FAINTEST_GLOW, 0.5 * ink);
 }
 
-function* findEcg(ink, pxPerMm) {
-  const traces = (yield* findTraces(ink, pxPerMm)).filter(({swingMm}) => swingMm > FLAT_MM);
-  const sharpest = Math.max(...traces.map(sharpnessOf));
-  return traces.find((trace) => sharpnessOf(trace) > 0.6 * sharpest);
+/** The ECG is the highest trace with sharp waves. The pleth and the breathing are round. */
+function* findEcg(ink, light, pxPerMm) {
+  const lines = yield* findTraces(ink, pxPerMm, FAINTEST_GLOW);
+  const traces = lines.filter((line) => line.swingMm > FLAT_MM && line.unbroken > 0.8 && glows(line, light, pxPerMm));
+  const sharpest = Math.max(...traces.map(({sharpness}) => sharpness));
+  const ecg = traces.find(({sharpness}) => sharpness > 0.5 * sharpest);
+  // Round waves under an unreadable line are the pleth, which would pass for VT.
+  const isAbove = (line) => line.swingMm > FLAT_MM && line.y < ecg.y;
+  return ecg?.sharpness < ROUND_WAVES && lines.some(isAbove) ? null : ecg;
 }
 
 /** A sheet around the trace, turned so that its baseline is level. */
@@ -50,7 +61,7 @@ function atUsualSize(samples) {
     samples.map(({millivolts}) => millivolts),
     samples.length / 3,
   );
-  const gain = USUAL_HEIGHT_MV / median(parts.map((part) => Math.max(...part) - Math.min(...part)));
+  const gain = USUAL_HEIGHT_MV / median(parts.map(rangeOf));
   return samples.map(({millivolts, upX, upY, ...rest}) => ({
     ...rest,
     millivolts: millivolts * gain,
@@ -64,15 +75,16 @@ export function* readMonitor({pen}) {
   const pxPerMm = Math.max(pen.width, pen.height) / PICTURE_MM;
   const glow = yield* inkOnScreen(pen, 4 * pxPerMm);
   const upright = {width: pen.width, height: pen.height, toPicture: (x, y) => ({x, y})};
-  for (const [view, screen] of [
-    [glow, upright],
-    [transposed(glow), transposedSheet(upright)],
-  ]) {
-    const tilted = yield* findEcg(view, pxPerMm);
+  const ways = [
+    {view: glow, light: pen, screen: upright},
+    {view: transposed(glow), light: transposed(pen), screen: transposedSheet(upright)},
+  ];
+  for (const {view, light, screen} of ways) {
+    const tilted = yield* findEcg(view, light, pxPerMm);
     if (tilted) {
       const sheet = sheetAround(tilted, screen, pxPerMm);
       const ink = yield* flatten(glow, sheet);
-      const trace = best(yield* findTraces(ink, pxPerMm), ({y}) => -Math.abs(y - sheet.height / 2));
+      const trace = best(yield* findTraces(ink, pxPerMm, FAINTEST_GLOW), ({y}) => -Math.abs(y - sheet.height / 2));
       if (trace?.swingMm > FLAT_MM) {
         const rows = centreLine(ink, trace);
         return {

@@ -3,7 +3,6 @@ import {clamp, median, quantile, spread} from './numbers.js';
 import {inSteps} from './steps.js';
 
 const SAMPLE_COLUMNS = 48;
-const FAINTEST_PEN = 16;
 const MOST_STROKES_IN_A_COLUMN = 14;
 
 /** How dark the pen usually is, and the least ink that isn't noise or what is left of the grid. */
@@ -19,15 +18,25 @@ function inkLevels({data, width, height, xStep, yStep}) {
   return {pen, noise, least: clamp(2.2 * noise, 0.16 * pen, 0.5 * pen)};
 }
 
-function strokesIn({data, height, xStep, yStep}, x, {pen, least}) {
+/** Erasing a level grid line cuts a steep stroke in two. */
+function isCutShort(stroke, nextTop, pxPerMm) {
+  return stroke && stroke.bottom - stroke.top > pxPerMm && nextTop - stroke.bottom <= 0.8 * pxPerMm + 1;
+}
+
+function strokesIn({data, height, xStep, yStep}, x, {pen, least}, pxPerMm) {
   const strokes = [];
   for (let y = 0, at = x * xStep; y < height; y++, at += yStep) {
     if (data[at] > least) {
-      const top = y;
+      let top = y;
       let peak = 0;
       // One faint pixel doesn't end a stroke.
       for (; y < height && (data[at] > least || (y + 1 < height && data[at + yStep] > least)); y++, at += yStep) {
         peak = data[at] > peak ? data[at] : peak;
+      }
+      if (y - top > pxPerMm && isCutShort(strokes[strokes.length - 1], top, pxPerMm)) {
+        const above = strokes.pop();
+        top = above.top;
+        peak = Math.max(peak, above.peak);
       }
       strokes.push({x, top, bottom: y - 1, peak, darkness: peak < pen ? peak / pen : 1});
     }
@@ -39,11 +48,11 @@ function strokesIn({data, height, xStep, yStep}, x, {pen, least}) {
 }
 
 /** The strokes of each column. There are no columns where nothing is dark enough to be a pen. */
-export function* findStrokes(ink) {
+export function* findStrokes(ink, pxPerMm, faintestPen) {
   const levels = inkLevels(ink);
   const columns = [];
-  if (levels.pen >= FAINTEST_PEN) {
-    yield* inSteps(ink.width, ink.height, (x) => columns.push(strokesIn(ink, x, levels)));
+  if (levels.pen >= faintestPen) {
+    yield* inSteps(ink.width, ink.height, (x) => columns.push(strokesIn(ink, x, levels, pxPerMm)));
   }
   return {columns, ...levels};
 }
@@ -52,6 +61,10 @@ export function* findStrokes(ink) {
 export function gapBetween(one, other) {
   const gap = (one.top > other.top ? one.top - other.bottom : other.top - one.bottom) - 1;
   return gap > 0 ? gap : 0;
+}
+
+export function lengthOf({top, bottom}) {
+  return bottom - top + 1;
 }
 
 export function middleOf({top, bottom}) {

@@ -1,20 +1,37 @@
-import {BOX_MM} from './gridLines.js';
 import {gridProfile} from './gridProfile.js';
-import {lineSpacing} from './lineSpacing.js';
-import {median, valueAt} from './numbers.js';
+import {lineSpacing, prominence} from './lineSpacing.js';
+import {valueAt} from './numbers.js';
 
-/** How many millimetres along the paper each column from `left` to `right` lies, measured beside row `y`. */
-export function* millimetresAlong(grey, sheet, {left, right, y, pxPerMm}) {
-  const box = BOX_MM * pxPerMm;
+const BAND_MM = 11;
+const WINDOW_MM = 45;
+const STEEP_MM = 3;
+
+/** The grid's profile along a trace, with the columns of its tall strokes left out. */
+export function* profileUnder(grey, sheet, {left, right, y, strokes, swingMm}, pxPerMm) {
   const under = {width: right - left + 1, toPicture: (x, row) => sheet.toPicture(left + x, row)};
-  const profile = yield* gridProfile(grey, under, y - 2.2 * box, y + 2.2 * box);
-  const window = Math.min(profile.ripple.length, Math.round(9 * box));
-  const windows = yield* lineSpacing(profile.ripple, {window, least: box / 1.35, most: box * 1.35, step: 1.006});
-  const boxes = windows.map(({spacing}) => spacing);
-  const hop = windows.length > 1 ? windows[1].x - windows[0].x : window;
-  const millimetres = new Float32Array(under.width);
-  for (let x = 1; x < under.width; x++) {
-    millimetres[x] = millimetres[x - 1] + BOX_MM / valueAt(boxes, (x - profile.left - windows[0].x) / hop);
+  const profile = yield* gridProfile(grey, under, y - BAND_MM * pxPerMm, y + BAND_MM * pxPerMm);
+  const steep = strokes.filter(({top, bottom}) => bottom - top > Math.min(STEEP_MM, swingMm / 2) * pxPerMm);
+  if (steep.length < strokes.length / 8) {
+    for (const {x} of steep) {
+      const column = x - left - profile.left;
+      profile.ripple.fill(0, Math.max(0, column - 2), Math.max(0, column + 3));
+    }
   }
-  return {millimetres, clarity: median(windows.map(({clarity}) => clarity))};
+  return {...profile, width: under.width};
+}
+
+/** How many `millimetres` along the paper each column lies. `clarity` is how many times the grid outdoes noise. */
+export function* measureGrid({ripple, left, width}, {pxPerMm, lineMm}) {
+  const rough = lineMm * pxPerMm;
+  const window = Math.min(ripple.length, Math.round(WINDOW_MM * pxPerMm));
+  const windows = yield* lineSpacing(ripple, {window, least: rough / 1.3, most: rough * 1.3, step: 1.007});
+  const spacings = windows.map(({spacing}) => spacing);
+  const hop = windows.length > 1 ? windows[1].x - windows[0].x : window;
+  const millimetres = new Float32Array(width);
+  for (let x = 1; x < width; x++) {
+    millimetres[x] = millimetres[x - 1] + lineMm / valueAt(spacings, (x - left - windows[0].x) / hop);
+  }
+  const finer = prominence(windows, [5], [4, 6]);
+  const clarity = Math.max(prominence(windows, [1], [0.7, 1.5]), prominence(windows, [1, 2, 3], [1.5, 2.5]), finer);
+  return {pxPerMm, millimetres, clarity, hasSmallBoxes: lineMm === 1 || finer > 1.8};
 }

@@ -10,6 +10,7 @@ const DESKS = [
 ];
 const DETAIL = 1.5;
 const ALPHA = 3;
+const GRAIN_REPEAT = 200_003;
 
 function createDesk({between, oneOf}) {
   const colour = oneOf(DESKS);
@@ -68,12 +69,8 @@ function covers(paper, x, y) {
   return x >= 0 && y >= 0 && x < paper.info.width - 1 && y < paper.info.height - 1 && colourAt(paper, x, y, ALPHA) > 0;
 }
 
-/** A JPEG of the drawing as the camera sees it, lying on a desk. */
-export async function photograph(drawing, camera, chance) {
+function expose(paper, camera, desk, light) {
   const {width, height, pxPerMm} = camera;
-  const paper = await print(drawing, DETAIL * pxPerMm);
-  const desk = createDesk(chance);
-  const light = createLight(camera, chance);
   const pixels = new Uint8ClampedArray(3 * width * height);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
@@ -89,13 +86,23 @@ export async function photograph(drawing, camera, chance) {
       }
     }
   }
+  return pixels;
+}
 
+/** A JPEG of the drawing as the camera sees it, lying on a desk. */
+export async function photograph(drawing, camera, chance) {
+  const {width, height, pxPerMm} = camera;
+  const paper = await print(drawing, DETAIL * pxPerMm);
+  const pixels = expose(paper, camera, createDesk(chance), createLight(camera, chance));
   const raw = {width, height, channels: 3};
   const sigma = chance.between(0.35, 0.45 + 0.11 * pxPerMm);
   const blurred = await sharp(pixels, {raw}).blur({sigma, minAmplitude: 0.02}).raw().toBuffer();
   const noise = chance.between(1, 9);
-  const noisy = pixels.map((_, index) => blurred[index] + chance.between(-noise, noise));
-  return sharp(noisy, {raw})
+  const grain = new Float32Array(GRAIN_REPEAT).map(() => chance.between(-noise, noise));
+  for (let i = 0; i < pixels.length; i++) {
+    pixels[i] = blurred[i] + grain[i % GRAIN_REPEAT];
+  }
+  return sharp(pixels, {raw})
     .jpeg({quality: Math.round(chance.between(45, 92))})
     .toBuffer();
 }

@@ -1,0 +1,56 @@
+import {median, quantile, spread} from './numbers.js';
+import {middleOf} from './strokes.js';
+
+const THICKEST_PEN_MM = 3;
+const TALLEST_WAVES_MM = 70;
+const SPOT_CHECKS = 30;
+const FAINTEST_INK = 38;
+const LEAST_CONTRAST = 14;
+
+/** No ECG is this thick and tall, so small boxes have been taken for big ones. */
+export function isOversized({thicknessMm, heightMm}) {
+  return thicknessMm / THICKEST_PEN_MM + heightMm / TALLEST_WAVES_MM > 1;
+}
+
+export function isFlat({swingMm, sharpness}) {
+  return swingMm < 1.2 || (swingMm < 3 && sharpness < 1.5);
+}
+
+/** Many seconds of sharp waves on a steady baseline. Such a trace is read even if its level grid lines have faded. */
+export function isPlainlyEcg({sharpness, unbroken, swingMm, wanderMm}, {millimetres, clarity}) {
+  return millimetres.at(-1) > 200 && clarity > 5 && sharpness > 3 && unbroken > 0.85 && swingMm > 2 + wanderMm;
+}
+
+/** An ECG has sharp waves or keeps to its baseline. The line of a chart wanders farther than it swings. */
+export function looksLikeChart({swingMm, wanderMm, sharpness}, {hasSmallBoxes}) {
+  return sharpness < 3.5 && wanderMm > Math.max(2.5, swingMm) * (hasSmallBoxes ? 2 : 0.9);
+}
+
+/** How the line's brightness compares with the paper above and below it, at spots along its way. */
+function spotChecks({strokes}, {data, width}, pxPerMm) {
+  return spread(0, strokes.length - 1, SPOT_CHECKS).map((index) => {
+    const stroke = strokes[Math.round(index)];
+    const lightFrom = (fromMm, toMm) =>
+      new Uint8Array(Math.ceil((toMm - fromMm) * pxPerMm) + 1).map(
+        (_, row) => data[Math.round(middleOf(stroke) + fromMm * pxPerMm + row) * width + stroke.x],
+      );
+    const line = Math.min(...lightFrom(-0.5, 0.5));
+    const [above, below] = [lightFrom(-6, -1.2), lightFrom(1.2, 6)];
+    const paper = Math.min(Math.max(...above), Math.max(...below));
+    return {contrast: paper - line, leadOverGrid: (Math.min(...above, ...below) - line) / (paper || 1)};
+  });
+}
+
+/** Whether a line on the flattened paper was drawn by a pen. Asystole is flat, but darker than any grid line. */
+export function isPenLine(line, flat, pxPerMm) {
+  if (line.ink < FAINTEST_INK) {
+    return false;
+  }
+  const spots = spotChecks(line, flat, pxPerMm);
+  const lead = quantile(
+    spots.map(({leadOverGrid}) => leadOverGrid),
+    0.4,
+  );
+  const isClearTrace = !isFlat(line) && line.unbroken > 0.8;
+  return median(spots.map(({contrast}) => contrast)) >= LEAST_CONTRAST && (isClearTrace || lead > 0.06);
+}
