@@ -4,6 +4,7 @@ const WORDS = new Set([...allowedWords.ordinary, ...allowedWords.clinical, ...al
 const ABBREVIATIONS = new Set(allowedWords.abbreviations);
 // A shorter stem would let in names: Ted, King, Ames.
 const SHORTEST_STEM = 3;
+const ABBREVIATION_PLURAL = /(?<=...)s$/;
 const ENDINGS = [
   [/(?<!s)s$/, ''],
   [/(s|x|ch|sh)es$/, '$1'],
@@ -21,5 +22,10 @@ function isInflection(word) {
 
 /** Whether a lower-case word is an ordinary or clinical one, or a simple inflection of one. */
 export function isAllowedWord(word) {
-  return WORDS.has(word) || ABBREVIATIONS.has(word) || ABBREVIATIONS.has(word.replace(/s$/, '')) || isInflection(word);
+  return (
+    WORDS.has(word) ||
+    ABBREVIATIONS.has(word) ||
+    ABBREVIATIONS.has(word.replace(ABBREVIATION_PLURAL, '')) ||
+    isInflection(word)
+  );
 }

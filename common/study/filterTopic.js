@@ -4,11 +4,9 @@ import {isAllowedWord} from './allowlist.js';
 export const MAX_TOPIC_LENGTH = 300;
 
 const TITLES = new Set(nameRules.titles);
-const ALSO_NAMES = new Set(nameRules.alsoNames);
-const CLINICAL_AFTER_NAME = new Set(nameRules.clinicalAfterName);
-const CLINICAL_PAIRS = new Set(nameRules.clinicalPairs);
+// Words that are also common names, each with the phrases in which it isn't one.
+const ALSO_NAMES = new Map(Object.entries(nameRules.alsoNames));
 const WITHOUT_DIGITS = new Map(Object.entries(nameRules.withoutDigits));
-const ARTICLES = ['a', 'an', 'the'];
 const GRADED = ['type', 'stage', 'class', 'grade', 'mobitz'];
 const NUMERALS = new Map(Object.entries({1: 'i', 2: 'ii', 3: 'iii', 4: 'iv', 5: 'v', one: 'i', two: 'ii'}));
 
@@ -18,8 +16,7 @@ function wordsOf(text) {
     .normalize('NFKD')
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .toLowerCase();
-  const words = plain.match(/[\p{L}\p{N}]+(?:'\p{L}+)*/gu) ?? [];
-  return words.map((word) => word.replace(/'s$/, ''));
+  return plain.match(/[\p{L}\p{N}]+(?:'\p{L}+)*/gu) ?? [];
 }
 
 // Initials don't use up a title: "Mr. J. Heart".
@@ -29,28 +26,24 @@ function followsTitle(earlier) {
 
 /** Brown and Foley count as names, except in such as "brown urine" and "insert a Foley". */
 function isUsedClinically(word, before, next) {
+  // The word before may be a first name.
   if (before && !before.sent) {
     return false;
   }
-  const isAlone = !before && !next;
-  return (
-    isAlone ||
-    ARTICLES.includes(before?.word) ||
-    CLINICAL_AFTER_NAME.has(next) ||
-    CLINICAL_PAIRS.has(`${before?.word} ${word}`) ||
-    CLINICAL_PAIRS.has(`${word} ${next}`)
-  );
+  const phrases = before || next ? [`${before?.word} ${word}`, `${word} ${next}`] : [word];
+  return phrases.some((phrase) => ALSO_NAMES.get(word)?.includes(phrase));
 }
 
 /** What is sent for a word, or null. "SpO2" and "type 2" keep their meaning without their digits. */
 function sendable(word, before, next) {
-  if (ALSO_NAMES.has(word)) {
+  const base = word.replace(/'s$/, '');
+  if (ALSO_NAMES.has(base)) {
     return isUsedClinically(word, before, next) ? word : null;
   }
   if (NUMERALS.has(word)) {
     return GRADED.includes(before?.sent) ? NUMERALS.get(word) : null;
   }
-  return isAllowedWord(word) ? word : (WITHOUT_DIGITS.get(word) ?? null);
+  return isAllowedWord(base) ? base : (WITHOUT_DIGITS.get(base) ?? null);
 }
 
 /**

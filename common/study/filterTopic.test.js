@@ -8,7 +8,7 @@ const SEEDED = {seed: 7, numRuns: 500};
 const someText = fc
   .array(
     fc.oneof(
-      fc.constantFrom(...nameRules.alsoNames, ...Object.keys(nameRules.withoutDigits)),
+      fc.constantFrom(...Object.entries(nameRules.alsoNames).flat(2), ...Object.keys(nameRules.withoutDigits)),
       fc.constantFrom('a', 'the', 'mrs', 'type', '2', '412', 'urine', 'kidney', 'stone', 'x', 'ray', 'pain'),
       fc.string({unit: 'grapheme', maxLength: 4}),
     ),
@@ -20,6 +20,8 @@ test.each([
   ['mrs brown in 412 has chf', 'in has chf'],
   ['MRS. BROWN (RM412) HAS CHF', 'has chf'],
   ['Brown in room four twelve has CHF', 'in has chf'],
+  ['Brown’s urine is dark', 'urine is dark'],
+  ['foley fell', 'fell'],
   ['Mr. J. Heart has a cough', 'has a cough'],
   ['mrs.heart’s potassium', 'potassium'],
   ['Mrs Brown-Foley stool', 'stool'],
@@ -77,6 +79,14 @@ test('the server’s second pass leaves what she was shown unchanged', () => {
 
 test('no suggested topic loses a word', () => {
   expect(topicsByRole.flatMap(({topics}) => topics).flatMap((topic) => filterTopic(topic).dropped)).toEqual([]);
+});
+
+test('each clinical phrase that holds a name is sent whole', () => {
+  expect(
+    Object.values(nameRules.alsoNames)
+      .flat()
+      .filter((phrase) => filterTopic(phrase).topic !== phrase),
+  ).toEqual([]);
 });
 
 test('the allowlist holds only lower-case words', () => {
