@@ -2,7 +2,7 @@ const DRILL = {paid: true, needs: ['studyProgress']};
 
 export const studyScreens = [
   {name: 'Study', title: 'study.title', load: () => require('./StudyScreen.js').StudyScreen, paid: true},
-  {name: 'StudyTopic', title: 'study.topic.title', load: () => require('./ai/TopicScreen.js').TopicScreen, paid: true},
+  {name: 'StudyTopic', title: 'study.ai.title', load: () => require('./ai/TopicScreen.js').TopicScreen, paid: true},
   {name: 'StudyQuiz', title: 'study.quiz.title', load: () => require('./ai/QuizScreen.js').QuizScreen, paid: true},
   {
     name: 'StudyExplanation',

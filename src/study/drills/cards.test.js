@@ -4,7 +4,7 @@ import {abbreviationCards} from './abbreviationCards.js';
 import {labCards} from './labCards.js';
 
 function labAnswers(cardId, labUnits = 'conventional') {
-  return labCards(BUNDLED_ANALYTES, labUnits, i18n.t).find(({id}) => id === cardId).answers;
+  return labCards(BUNDLED_ANALYTES, labUnits, i18n.t).find(({id}) => id === cardId)?.answers;
 }
 
 function abbreviation(key) {
@@ -23,6 +23,10 @@ test('a range that differs by sex gives both', () => {
     expect.stringMatching(/^Female: /),
     expect.stringMatching(/^Male: /),
   ]);
+});
+
+test('a range that changes through adult life has no card', () => {
+  expect(labAnswers('esr-range')).toBeUndefined();
 });
 
 test('an abbreviation’s card gives each meaning', () => {

@@ -4,13 +4,16 @@ import {preferredUnit} from '../../labs/labUnits.js';
 import {limitsFor} from '../../labs/limits.js';
 
 const SEXES = ['f', 'm'];
+const OLD_AGE = {value: 100, unit: 'years'};
 const FORMATS = {range: formatRange, critical: formatCritical};
 
-/** One line, or one for each sex where they differ. None if adults have no such limit. */
+/** One line, or one for each sex where they differ. None unless a limit holds for adults of every age. */
 function adultAnswers(analyte, limit, unit, t) {
   const bySex = SEXES.flatMap((sex) => {
-    const band = limitsFor(analyte, {age: ADULT_AGE, sex})[limit];
-    return band ? {sex: t(`patient.sex.${sex}`), range: FORMATS[limit](analyte, band, unit, t)} : [];
+    const [band, oldBand] = [ADULT_AGE, OLD_AGE].map((age) => limitsFor(analyte, {age, sex})[limit]);
+    return band && band === oldBand
+      ? {sex: t(`patient.sex.${sex}`), range: FORMATS[limit](analyte, band, unit, t)}
+      : [];
   });
   const isShared = bySex.length === SEXES.length && bySex[0].range === bySex[1].range;
   return isShared ? [bySex[0].range] : bySex.map((line) => t('study.flashcard.bySex', line));
