@@ -62,3 +62,12 @@ test('with no signal she drills doses and flashcards, and what she missed comes 
   }
   await expect(shown(page, '9 of 10')).toBeVisible();
 });
+
+test('with no account she reads the health topic for an ICD-10 code', async ({page}) => {
+  await onboard(page, 'Student RN');
+  await startTrial(page);
+  await tap(page, 'Library');
+  await type(page, 'Search the Library', 'i509');
+  await tap(page, 'I50.9');
+  await expect(shown(page, 'When to get help')).toBeVisible();
+});
