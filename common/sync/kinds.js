@@ -1,5 +1,6 @@
 import {ceEntrySchema, certificationSchema, licenseSchema} from '../credentialSchemas.js';
 import {profileSchema, rhythmResultSchema, templateSchema, tilesSchema} from './schemas.js';
+import {unitNumbersSchema} from './unitNumbersSchema.js';
 
 /** All that sync may send or store: each kind's strict schema, and the `most` records of it that an account holds. */
 export const SYNCED_KINDS = {
@@ -10,6 +11,7 @@ export const SYNCED_KINDS = {
   certifications: {schema: certificationSchema, most: 200},
   ceEntries: {schema: ceEntrySchema, most: 10_000},
   rhythmResults: {schema: rhythmResultSchema, most: 10_000},
+  unitNumbers: {schema: unitNumbersSchema, most: 500},
 };
 
 /** Null, which stands for a deleted record, fits every kind. */

@@ -25,6 +25,7 @@ export const STORED_KINDS = {
   certifications: SYNCED,
   ceEntries: SYNCED,
   rhythmResults: SYNCED,
+  unitNumbers: SYNCED,
   stars: HER_OWN,
   audits: HER_OWN,
   studyProgress: HER_OWN,

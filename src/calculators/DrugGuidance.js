@@ -1,20 +1,23 @@
 import {useTranslation} from 'react-i18next';
-import {isChild} from '../../common/age.js';
-import {keepUnitsAttached} from '../../common/formatDose.js';
+import {formatAmount, keepUnitsAttached} from '../../common/formatDose.js';
 import {Card} from '../components/Card.js';
 import {Section} from '../components/Section.js';
 import {Text} from '../components/Text.js';
-import {dosingFor} from './drugs.js';
 
-export function DrugGuidance({drugId, age}) {
+export function DrugGuidance({dosing}) {
   const {t} = useTranslation();
-  if (!drugId) {
+  const {isListed, isForChild, limit, guidance, doseSource, bagSource} = dosing;
+  if (!isListed) {
     return null;
   }
-  const {guidance, doseSource, bagSource} = dosingFor(drugId, age);
   return (
-    <Section title={t(isChild(age) ? 'calculators.guidance.child' : 'calculators.guidance.adult')}>
+    <Section title={t(isForChild ? 'calculators.guidance.child' : 'calculators.guidance.adult')}>
       <Card>
+        {limit?.kind === 'unit' && (
+          <Text variant="strong">
+            {keepUnitsAttached(t('calculators.guidance.unitLimit', {limit: formatAmount(limit.dose, limit.doseUnit)}))}
+          </Text>
+        )}
         <Text>{guidance ? keepUnitsAttached(guidance) : t('calculators.guidance.none')}</Text>
         {doseSource && (
           <Text variant="small" tone="muted">

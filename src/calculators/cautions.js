@@ -1,26 +1,22 @@
-import {isChild} from '../../common/age.js';
 import {formatAmount} from '../../common/formatDose.js';
 import {limitIn} from './doseLimit.js';
-import {dosingFor, findDrug} from './drugs.js';
 
 // A caution is {message, isWarning, ...values}. It goes with a result and never blocks it.
 
 const PUMP_ML_PER_H = {min: 0.1, max: 999};
 
-export function doseCautions({dose, doseUnit, weightKg}, drugId, age) {
-  if (!findDrug(drugId)) {
+export function doseCautions({dose, doseUnit, weightKg}, {isListed, isForChild, limit, adultLimit}) {
+  if (!isListed) {
     return [{message: 'calculators.limit.unlistedDrug', isWarning: false}];
   }
-  const {limit} = dosingFor(drugId, age);
   if (limit) {
     return limitCautions({dose, doseUnit, weightKg}, limit);
   }
   // A child with no limit of her own still gets a warning for a dose that is too much for an adult.
-  const adultLimit = findDrug(drugId).adult.limit;
   if (adultLimit && dose > limitIn(doseUnit, adultLimit, weightKg).value) {
     return [{message: 'calculators.limit.overAdult', isWarning: true}];
   }
-  const message = isChild(age) ? 'calculators.limit.noneForChild' : 'calculators.limit.none';
+  const message = isForChild ? 'calculators.limit.noneForChild' : 'calculators.limit.none';
   return [{message, isWarning: false}];
 }
 

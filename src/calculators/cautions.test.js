@@ -1,9 +1,10 @@
 import {capCautions, doseCautions, pumpCautions} from './cautions.js';
+import {dosingFor} from './drugs.js';
 
 const CHILD = {value: 4, unit: 'years'};
 
 function messages(drugId, dose, doseUnit, {weightKg = null, age = null} = {}) {
-  return doseCautions({dose, doseUnit, weightKg}, drugId, age).map((caution) => caution.message);
+  return doseCautions({dose, doseUnit, weightKg}, dosingFor(drugId, age)).map((caution) => caution.message);
 }
 
 test('a dose exactly on the maximum does not warn', () => {

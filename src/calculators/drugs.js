@@ -1,4 +1,5 @@
 import {isChild} from '../../common/age.js';
+import {drugRecordId} from '../../common/unitNumbers.js';
 import drugs from '../../json/drugs.json' with {type: 'json'};
 
 const NO_DOSING = {
@@ -15,16 +16,29 @@ export function findDrug(drugId) {
   return drugs.find((drug) => drug.id === drugId) ?? null;
 }
 
-/** The bags, doses and limit to offer at this age. A known child never gets an adult's. */
-export function dosingFor(drugId, age) {
+/** The bags, doses and limit to offer at this age. A known child never gets an adult's, Penlight's or her unit's. */
+export function dosingFor(drugId, age, unitNumbers = {}) {
   const drug = findDrug(drugId);
   if (!drug) {
     return NO_DOSING;
   }
   if (isChild(age)) {
-    return drug.child ?? {...NO_DOSING, doseUnits: drug.adult.doseUnits};
+    const child = drug.child ?? {...NO_DOSING, doseUnits: drug.adult.doseUnits};
+    return {...child, isListed: true, isForChild: true, adultLimit: drug.adult.limit};
   }
-  return drug.adult;
+  const {bags = [], limit} = unitNumbers[drugRecordId(drugId)] ?? {};
+  return {
+    ...drug.adult,
+    isListed: true,
+    ...(bags.length > 0 && {bags, bagSource: null, areBagsUnitsOwn: true}),
+    ...(limit && {limit: {...limit, kind: 'unit'}}),
+  };
+}
+
+/** The {start, step, max} that are known in this very unit. Her unit's maximum comes before a source's. */
+export function listedTitration({titrations, limit}, doseUnit) {
+  const listed = titrations.find((titration) => titration.doseUnit === doseUnit);
+  return {...listed, ...(limit?.kind === 'unit' && limit.doseUnit === doseUnit && {max: limit.dose})};
 }
 
 /** Drugs by generic, brand or ward name. Names that start with the text lead, then recent drugs. */

@@ -7,7 +7,7 @@ import {infusionWorking, reverseWorking} from './working.js';
 
 // An answer is all that a tab shows for what is typed: {result, weightKg, working, cautions}, or an `error`.
 
-export function rateAnswer(infusion, weight, age, capText = '') {
+export function rateAnswer(infusion, weight, dosing, capText = '') {
   const inputs = readInfusion(infusion, weight, {dose: infusion.dose, ...optionalCap(capText)});
   const rate = inputs.error ? inputs : infusionRate(inputs);
   if (rate.error) {
@@ -19,11 +19,11 @@ export function rateAnswer(infusion, weight, age, capText = '') {
     weightKg: weightUsed(inputs),
     result: formatRate(rate.value),
     working: infusionWorking(inputs, rate.value),
-    cautions: [...capCautions(inputs), ...doseCautions(inputs, infusion.drugId, age), ...pumpCautions(rate.value)],
+    cautions: [...capCautions(inputs), ...doseCautions(inputs, dosing), ...pumpCautions(rate.value)],
   };
 }
 
-export function doseAnswer(infusion, weight, age, capText = '') {
+export function doseAnswer(infusion, weight, dosing, capText = '') {
   const inputs = readInfusion(infusion, weight, {rateMlPerH: infusion.rate, ...optionalCap(capText)});
   const dose = inputs.error ? inputs : doseFromRate(inputs);
   if (dose.error) {
@@ -31,20 +31,21 @@ export function doseAnswer(infusion, weight, age, capText = '') {
   }
   const running = {...inputs, dose: dose.value};
   return {
+    inputs,
+    rateMlPerH: inputs.rateMlPerH,
     weightKg: weightUsed(inputs),
     result: formatDose(dose.value, inputs.doseUnit),
     working: reverseWorking(inputs, dose.value),
-    cautions: [
-      ...capCautions(running),
-      ...doseCautions(running, infusion.drugId, age),
-      ...pumpCautions(inputs.rateMlPerH),
-    ],
+    cautions: [...capCautions(running), ...doseCautions(running, dosing), ...pumpCautions(inputs.rateMlPerH)],
   };
 }
 
+/** By what each solves for. */
+export const SOLVERS = {dose: doseAnswer, rate: rateAnswer};
+
 /** The result is the starting rate. `rowFor` works out one of the `doses`, so a keystroke costs only the rows drawn. */
-export function titrationAnswer(infusion, weight, age) {
-  const inputs = readInfusion(infusion, weight, titrationEntry(infusion, age));
+export function titrationAnswer(infusion, weight, dosing) {
+  const inputs = readInfusion(infusion, weight, titrationEntry(infusion, dosing));
   const table = inputs.error ? inputs : titrationDoses(inputs);
   if (table.error) {
     return table;
@@ -55,7 +56,7 @@ export function titrationAnswer(infusion, weight, age) {
     return {
       dose,
       rateMlPerH,
-      cautions: [...doseCautions({...inputs, dose}, infusion.drugId, age), ...pumpCautions(rateMlPerH)],
+      cautions: [...doseCautions({...inputs, dose}, dosing), ...pumpCautions(rateMlPerH)],
     };
   }
 

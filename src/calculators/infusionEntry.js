@@ -1,7 +1,7 @@
 import {parseNumber, toFieldText} from '../../common/typedNumber.js';
 import {splitDoseUnit} from '../../common/units.js';
 import {readWeight} from '../../common/weight.js';
-import {dosingFor, findDrug} from './drugs.js';
+import {dosingFor, findDrug, listedTitration} from './drugs.js';
 import {checkUnitsMatch} from './formulas.js';
 
 // An entry is what the fields hold, as typed. Reading one gives a formula's inputs, or an `error` and its `field`.
@@ -31,14 +31,22 @@ export function withDrug(infusion, {drugId, drugName}, age) {
   };
 }
 
+export function hasTyping({bag, dose, rate, cap, titration}) {
+  return (bag.isTyped && !isEmptyBag(bag)) || ![dose, rate, cap, ...Object.values(titration)].every(isBlank);
+}
+
+export function isSameBag(a, b) {
+  return a.amount === b.amount && a.amountUnit === b.amountUnit && a.volumeMl === b.volumeMl;
+}
+
 export function bagEntry({amount, amountUnit, volumeMl}) {
   return {amount: toFieldText(amount), amountUnit, volumeMl: toFieldText(volumeMl), isTyped: false};
 }
 
 /** What she typed, over the start, step and maximum that a source gives in this very unit. */
-export function titrationEntry(infusion, age) {
-  const listed = dosingFor(infusion.drugId, age).titrations.find(({doseUnit}) => doseUnit === infusion.doseUnit);
-  const textOf = (field) => (listed?.[field] ? toFieldText(listed[field]) : '');
+export function titrationEntry(infusion, dosing) {
+  const listed = listedTitration(dosing, infusion.doseUnit);
+  const textOf = (field) => (listed[field] ? toFieldText(listed[field]) : '');
   return {start: textOf('start'), step: textOf('step'), max: textOf('max'), ...infusion.titration};
 }
 

@@ -1,25 +1,33 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {isChild} from '../../common/age.js';
+import {drugRecordId} from '../../common/unitNumbers.js';
 import {Button} from '../components/Button.js';
 import {Notice} from '../components/Notice.js';
 import {Screen} from '../components/Screen.js';
 import {SearchField} from '../components/SearchField.js';
 import {Text} from '../components/Text.js';
 import {TitleBar} from '../components/TitleBar.js';
+import {UnitNumbersNotice} from '../components/UnitNumbersNotice.js';
 import {useScrollToTop} from '../components/useScrollToTop.js';
+import {PatientBanner} from '../patients/PatientBanner.js';
+import {useSlot} from '../patients/useSlots.js';
 import {useRecents} from '../storage/useRecents.js';
+import {useUnitNumbers} from '../storage/useUnitNumbers.js';
 import {DrugMatches} from './DrugMatches.js';
 import {LineCheck} from './LineCheck.js';
 import {SuggestedDrugs} from './SuggestedDrugs.js';
 
 const MOST_DRUGS = 6;
 
-/** The route's optional `drips` fill the check in. They may be more than she could pick. */
+/** Given a `slotId`, it starts with that patient's drips. They may be more than she could pick. */
 export function CompatibilityScreen({route}) {
   const {t} = useTranslation();
   const [recentIds, remember] = useRecents('ySite');
-  const [drips, setDrips] = useState(route.params?.drips ?? []);
+  const slot = useSlot(route.params?.slotId);
+  const unitNumbers = useUnitNumbers();
+  const [drips, setDrips] = useState(slot?.drips ?? []);
   const [query, setQuery] = useState('');
   const text = query.trim();
   const pickedIds = drips.map((drip) => drip.drugId);
@@ -28,7 +36,8 @@ export function CompatibilityScreen({route}) {
 
   function pick(drug) {
     if (!pickedIds.includes(drug.id)) {
-      setDrips([...drips, {drugId: drug.id, drugName: drug.name}]);
+      const unitBags = isChild(slot?.age) ? [] : unitNumbers[drugRecordId(drug.id)]?.bags;
+      setDrips([...drips, {drugId: drug.id, drugName: drug.name, unitBags}]);
       remember(drug.id);
     }
     setQuery('');
@@ -38,7 +47,7 @@ export function CompatibilityScreen({route}) {
     }
   }
 
-  const header = hasRoom ? (
+  const search = hasRoom ? (
     <SearchField label={t('compatibility.search')} value={query} onChangeText={setQuery} />
   ) : (
     <Text variant="small" tone="muted">
@@ -47,7 +56,15 @@ export function CompatibilityScreen({route}) {
   );
 
   return (
-    <Screen ref={scroller} header={header}>
+    <Screen
+      ref={scroller}
+      header={
+        <>
+          {slot && <PatientBanner slot={slot} />}
+          {search}
+        </>
+      }
+    >
       <TitleBar>
         {drips.length > 0 && <Button kind="text" label={t('compatibility.clear')} onPress={() => setDrips([])} />}
       </TitleBar>
@@ -65,6 +82,7 @@ export function CompatibilityScreen({route}) {
             onRemove={(drip) => setDrips(drips.filter((other) => other !== drip))}
             suggestions={hasRoom && <SuggestedDrugs recentIds={recentIds} pickedIds={pickedIds} onPick={pick} />}
           />
+          <UnitNumbersNotice />
           <Text variant="small" tone="muted">
             {t('compatibility.reminder')}
           </Text>

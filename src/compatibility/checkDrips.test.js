@@ -5,7 +5,7 @@ import {i18n} from '../app/i18n.js';
 import {checkDrips} from './checkDrips.js';
 import {indexPairs} from './pairTable.js';
 import {summarize} from './wording.js';
-import {findYSiteDrug} from './ySiteDrugs.js';
+import {findYSiteDrug, ownLineReason} from './ySiteDrugs.js';
 
 const DRUG_IDS = [...new Set(pairs.flatMap(({drugA, drugB}) => [drugA, drugB]))];
 
@@ -31,6 +31,11 @@ test('nothing is compatible on one second-hand source, or against a source', () 
   const isSupported = ({evidence}) =>
     evidence.every(({result}) => result === 'C') && (evidence.length > 1 || !evidence[0].isSecondHand);
   expect(pairs.filter((pair) => pair.result === 'C' && !isSupported(pair))).toEqual([]);
+});
+
+test('a drug that must have its own line is compatible with nothing', () => {
+  const withOwnLine = pairs.filter(({drugA, drugB}) => ownLineReason(drugA) || ownLineReason(drugB));
+  expect(withOwnLine.filter(({result}) => result !== 'I')).toEqual([]);
 });
 
 test('every limit is a strength of one of its pair’s drugs', () => {

@@ -15,22 +15,41 @@ function sentences(...parts) {
   return parts.filter(Boolean).join(' ');
 }
 
-function strongerBagsText(limits, t) {
-  const names = limits.flatMap((limit) => {
-    const {id, name, adult} = findYSiteDrug(limit.drug);
-    return adult?.bags.some((bag) => isAboveLimit({drugId: id, bag}, limit)) ? [name] : [];
-  });
-  return names.length > 0 && t('compatibility.strongerBags', {names: names.join(', ')});
+// What is known of a drip's bag, best first: the one that is hanging, her unit's, or the standard ones.
+function possibleBags({drugId, bag, unitBags = []}) {
+  if (bag) {
+    return {whose: 'hanging', bags: [bag]};
+  }
+  return unitBags.length > 0
+    ? {whose: 'unit', bags: unitBags}
+    : {whose: 'standard', bags: findYSiteDrug(drugId).adult?.bags ?? []};
 }
 
-function limitsText(limits, t) {
+function strongerBagsText(limits, drips, t) {
+  const names = {hanging: [], unit: [], standard: []};
+  for (const limit of limits) {
+    for (const drip of drips.filter(({drugId}) => drugId === limit.drug)) {
+      const {whose, bags} = possibleBags(drip);
+      if (bags.some((bag) => isAboveLimit({...drip, bag}, limit))) {
+        names[whose].push(drip.drugName);
+      }
+    }
+  }
+  return sentences(
+    ...Object.entries(names).map(
+      ([whose, list]) => list.length > 0 && t(`compatibility.strongerBags.${whose}`, {names: list.join(', ')}),
+    ),
+  );
+}
+
+function limitsText(limits, drips, t) {
   const strengths = limits.map(
     ({drug, amount, amountUnit, volumeMl}) =>
       `${findYSiteDrug(drug).name} ${formatAmount(amount, `${amountUnit}/${PER_VOLUME[volumeMl]}`)}`,
   );
   return (
     limits.length > 0 &&
-    sentences(t('compatibility.limits', {limits: strengths.join(', ')}), strongerBagsText(limits, t))
+    sentences(t('compatibility.limits', {limits: strengths.join(', ')}), strongerBagsText(limits, drips, t))
   );
 }
 
@@ -51,14 +70,15 @@ export function verdictAdvice(finding, t) {
 }
 
 /** The strengths and the diluent that a verdict was tested at, or ''. Show it wherever the verdict shows. */
-export function conditionsText({limits, diluent}, t) {
-  return sentences(limitsText(limits, t), diluent && t('compatibility.diluent', {diluent}));
+export function conditionsText({limits, drips, diluent}, t) {
+  return sentences(limitsText(limits, drips, t), diluent && t('compatibility.diluent', {diluent}));
 }
 
 function allCompatible(findings, t) {
   const diluents = [...new Set(findings.map((finding) => finding.diluent).filter(Boolean))];
+  const drips = [...new Set(findings.flatMap((finding) => finding.drips))];
   const conditions = sentences(
-    limitsText(strictestLimits(findings), t),
+    limitsText(strictestLimits(findings), drips, t),
     ...diluents.map((diluent) => t('compatibility.someInDiluent', {diluent})),
   );
   return {

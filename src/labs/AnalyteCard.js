@@ -29,7 +29,9 @@ export function AnalyteCard({analyte}) {
           )}
           {critical && (
             <Text variant="small" tone="muted">
-              {t('labs.limits.criticalAt', {limits: formatCritical(analyte, critical, unit, t)})}
+              {t(critical.isUnitsOwn ? 'labs.limits.criticalOnUnit' : 'labs.limits.criticalAt', {
+                limits: formatCritical(analyte, critical, unit, t),
+              })}
             </Text>
           )}
         </Column>

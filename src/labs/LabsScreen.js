@@ -8,8 +8,8 @@ import {EmptyState} from '../components/EmptyState.js';
 import {ListRow} from '../components/ListRow.js';
 import {ListScreen} from '../components/ListScreen.js';
 import {SearchField} from '../components/SearchField.js';
-import {AgeAndSexCard} from './AgeAndSexCard.js';
 import {AnalyteCard} from './AnalyteCard.js';
+import {RangesHeader} from './RangesHeader.js';
 import {useAnalytes} from './useAnalytes.js';
 
 function PanelCard({panel}) {
@@ -41,7 +41,7 @@ export function LabsScreen() {
       gap={8}
       data={query.trim() ? searchByName([...panels, ...Object.values(analytes)], query) : panels}
       renderItem={renderCard}
-      ListHeaderComponent={AgeAndSexCard}
+      ListHeaderComponent={RangesHeader}
       ListEmptyComponent={<EmptyState icon="magnify" text={t('labs.noMatch')} />}
     />
   );

@@ -3,8 +3,16 @@ import sources from '../../json/labSources.json' with {type: 'json'};
 import {Card} from '../components/Card.js';
 import {Column} from '../components/Layout.js';
 import {Text} from '../components/Text.js';
+import {UnitNumbersNotice} from '../components/UnitNumbersNotice.js';
 import {formatCritical, formatRange} from './formatLab.js';
 import {limitsFor} from './limits.js';
+
+function whereFrom({isUnitsOwn, source}, t) {
+  if (isUnitsOwn) {
+    return t('labs.limits.unitsOwn');
+  }
+  return source ? t('labs.limits.source', {source: sources[source]}) : t('labs.limits.noSource');
+}
 
 function Limit({title, band, format, whenMissing}) {
   const {t} = useTranslation();
@@ -17,7 +25,7 @@ function Limit({title, band, format, whenMissing}) {
         <>
           <Text variant="title">{format(band)}</Text>
           <Text variant="small" tone="muted">
-            {band.source ? t('labs.limits.source', {source: sources[band.source]}) : t('labs.limits.noSource')}
+            {whereFrom(band, t)}
           </Text>
         </>
       ) : (
@@ -46,6 +54,7 @@ export function LimitsCard({analyte, patient, unit}) {
           format={(band) => formatCritical(analyte, band, unit, t)}
           whenMissing={t('labs.limits.noCritical')}
         />
+        <UnitNumbersNotice />
         {analyte.note && <Text>{analyte.note}</Text>}
       </Column>
     </Card>

@@ -1,8 +1,8 @@
 import panels from '../../json/labPanels.json' with {type: 'json'};
 import {ListScreen} from '../components/ListScreen.js';
 import {TitleBar} from '../components/TitleBar.js';
-import {AgeAndSexCard} from './AgeAndSexCard.js';
 import {AnalyteCard} from './AnalyteCard.js';
+import {RangesHeader} from './RangesHeader.js';
 import {useAnalytes} from './useAnalytes.js';
 
 export function PanelScreen({route}) {
@@ -16,7 +16,7 @@ export function PanelScreen({route}) {
         gap={8}
         data={panel.analyteIds.map((id) => analytes[id])}
         renderItem={({item}) => <AnalyteCard analyte={item} />}
-        ListHeaderComponent={AgeAndSexCard}
+        ListHeaderComponent={RangesHeader}
       />
     </>
   );

@@ -51,10 +51,10 @@ function flagOpenEnded({value, comparator}, limits) {
 
 // A glucose limit of 50 mg/dL is 2.775 mmol/L and is shown as 2.8. Both are "on the limit", so a flag agrees with the
 // limit on screen and with the same result in the other unit.
-function isAbove(value, limit) {
+export function isAbove(value, limit) {
   return value > Math.max(limit.exact, limit.rounded);
 }
 
-function isBelow(value, limit) {
+export function isBelow(value, limit) {
   return value < Math.min(limit.exact, limit.rounded);
 }

@@ -5,6 +5,7 @@ import {CeExportSection} from '../credentials/CeExportSection.js';
 import {LockSection} from '../lock/LockSection.js';
 import {SyncSection} from '../sync/SyncSection.js';
 import {TelemetrySection} from '../telemetry/TelemetrySection.js';
+import {UnitNumbersSection} from '../unitNumbers/UnitNumbersSection.js';
 import {AboutSection} from './AboutSection.js';
 import {ProfileSection} from './ProfileSection.js';
 import {UnitsSection} from './UnitsSection.js';
@@ -15,6 +16,7 @@ export function SettingsScreen() {
     <Screen>
       <ProfileSection />
       <UnitsSection />
+      <UnitNumbersSection />
       <LockSection />
       <AccountSection />
       <SubscriptionSection />

@@ -4,51 +4,73 @@ import {v4 as uuid} from 'uuid';
 import {AnswerBar} from '../../calculators/AnswerBar.js';
 import {AnswerDetails} from '../../calculators/AnswerDetails.js';
 import {DrugGuidance} from '../../calculators/DrugGuidance.js';
-import {DoseField} from '../../calculators/fields/DoseField.js';
+import {DoseOrRateField, SolveForChoice} from '../../calculators/fields/DoseOrRateField.js';
 import {InfusionFields} from '../../calculators/fields/InfusionFields.js';
-import {rateAnswer} from '../../calculators/infusionAnswers.js';
+import {SOLVERS} from '../../calculators/infusionAnswers.js';
+import {useDosing} from '../../calculators/useDosing.js';
 import {Button} from '../../components/Button.js';
+import {useConfirm} from '../../components/Confirm.js';
 import {Column, Row} from '../../components/Layout.js';
 import {Screen} from '../../components/Screen.js';
 import {useForm} from '../../components/useForm.js';
-import {useSlot, useUpdateSlot} from '../../patients/useSlots.js';
+import {useSlot} from '../../patients/useSlots.js';
 import {useSettings} from '../../storage/useSettings.js';
-import {dripForm, dripFromAnswer, withDrip} from './drips.js';
+import {describeSetting} from './dripChanges.js';
+import {dripForm, dripFromAnswer} from './drips.js';
+import {useDripActions} from './useDripActions.js';
 
+function alreadyRunningQuestion(running, drip, t) {
+  return {
+    title: t('drips.already.title', {drug: running.drugName}),
+    text: t('drips.already.text', {was: describeSetting(running, t), now: describeSetting(drip, t)}),
+    confirmLabel: t('drips.already.confirm'),
+  };
+}
+
+/** Edits the route's `dripId`, or adds a drip. A calculator hands in its `calculation` to start from. */
 export function SheetDripScreen({route}) {
   const {t} = useTranslation();
-  const {slotId, dripId} = route.params;
+  const {slotId, dripId, calculation} = route.params;
   const slot = useSlot(slotId);
-  const updateSlot = useUpdateSlot(slotId);
+  const {run} = useDripActions(slot);
+  const confirm = useConfirm();
   const {weightUnit} = useSettings();
   const [id] = useState(() => dripId ?? uuid());
-  const drip = slot.drips.find((other) => other.id === id);
-  const {entry: form, change, leave} = useForm(() => dripForm(drip, slot, weightUnit));
+  const edited = slot.drips.find((other) => other.id === id);
+  const {entry: form, change, leave} = useForm(() => ({...dripForm(edited, slot, weightUnit), ...calculation}));
+  const dosing = useDosing(form.infusion.drugId, slot.age);
   const answer =
-    form.infusion.drugName === '' ? {error: 'drips.noDrug'} : rateAnswer(form.infusion, form.weight, slot.age);
+    form.infusion.drugName === ''
+      ? {error: 'drips.noDrug'}
+      : SOLVERS[form.solveFor](form.infusion, form.weight, dosing);
 
   async function save() {
-    const saved = dripFromAnswer(id, form.infusion, answer);
-    if (await updateSlot(({drips}) => ({drips: withDrip(drips, saved)}))) {
+    const running = edited ? null : slot.drips.find(({drugName}) => drugName === form.infusion.drugName);
+    const drip = dripFromAnswer(running?.id ?? id, form.infusion, answer);
+    const isWanted = !running || (await confirm(alreadyRunningQuestion(running, drip, t)));
+    if (isWanted && (await run(drip))) {
       leave();
     }
   }
 
+  // Working an untouched drip out again, from its rounded dose, could move a rate that she read off the pump.
+  const isUntouched = JSON.stringify(form) === JSON.stringify(dripForm(edited, slot, weightUnit));
   const footer = (
     <Row>
       <Column fill>
         <AnswerBar answer={answer} slot={slot} />
       </Column>
-      <Button label={t('common.save')} disabled={Boolean(answer.error)} onPress={save} />
+      <Button label={t('common.save')} disabled={Boolean(answer.error)} onPress={isUntouched ? leave : save} />
     </Row>
   );
 
   return (
     <Screen footer={footer}>
       <InfusionFields form={form} slot={slot} onChange={change} />
-      <DoseField entry={form.infusion} onChange={(infusion) => change({infusion})} />
+      <SolveForChoice form={form} onChange={change} />
+      <DoseOrRateField form={form} onChange={change} />
       <AnswerDetails answer={answer} />
-      <DrugGuidance drugId={form.infusion.drugId} age={slot.age} />
+      <DrugGuidance dosing={dosing} />
     </Screen>
   );
 }

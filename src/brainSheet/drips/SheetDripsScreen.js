@@ -1,27 +1,28 @@
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card.js';
+import {keepUnitsAttached} from '../../../common/formatDose.js';
+import {MINUTE_MS} from '../../../common/time.js';
+import {dayAndTime} from '../../components/dayAndTime.js';
 import {EmptyState} from '../../components/EmptyState.js';
-import {IconButton} from '../../components/IconButton.js';
-import {Column, Row} from '../../components/Layout.js';
+import {Column} from '../../components/Layout.js';
 import {ListScreen} from '../../components/ListScreen.js';
-import {useSnackbar} from '../../components/Snackbar.js';
+import {Section} from '../../components/Section.js';
+import {Text} from '../../components/Text.js';
+import {UnitNumbersNotice} from '../../components/UnitNumbersNotice.js';
 import {PatientBanner} from '../../patients/PatientBanner.js';
-import {useSlot, useUpdateSlot} from '../../patients/useSlots.js';
-import {DripLine} from './DripLines.js';
-import {withDrip} from './drips.js';
+import {useSlot} from '../../patients/useSlots.js';
+import {useNow} from '../../services/useNow.js';
+import {DripCards} from './DripCards.js';
+import {describeDripChange, dripChanges} from './dripChanges.js';
 
-function DripCard({drip, slot, onEdit, onRemove}) {
+function ChangeLine({change, now}) {
   const {t} = useTranslation();
   return (
-    <Card>
-      <Row gap={0}>
-        <Column fill>
-          <DripLine drip={drip} slot={slot} />
-        </Column>
-        <IconButton icon="pencil-outline" label={t('drips.edit', {drug: drip.drugName})} onPress={onEdit} />
-        <IconButton icon="delete-outline" label={t('drips.remove', {drug: drip.drugName})} onPress={onRemove} />
-      </Row>
-    </Card>
+    <Column gap={0}>
+      <Text variant="label" tone="muted">
+        {dayAndTime(change.at, now, t)}
+      </Text>
+      <Text>{keepUnitsAttached(describeDripChange(change, t))}</Text>
+    </Column>
   );
 }
 
@@ -29,29 +30,27 @@ export function SheetDripsScreen({route, navigation}) {
   const {t} = useTranslation();
   const {slotId} = route.params;
   const slot = useSlot(slotId);
-  const updateSlot = useUpdateSlot(slotId);
-  const showSnackbar = useSnackbar();
-
-  async function remove(drip, position) {
-    if (await updateSlot(({drips}) => ({drips: drips.filter((other) => other.id !== drip.id)}))) {
-      const onUndo = () => updateSlot(({drips}) => ({drips: withDrip(drips, drip, position)}));
-      showSnackbar(t('common.removed', {name: drip.drugName}), {onUndo});
-    }
-  }
+  const now = useNow(MINUTE_MS);
+  const newestFirst = [...dripChanges(slot)].reverse();
 
   return (
     <ListScreen
       header={<PatientBanner slot={slot} />}
-      data={slot.drips}
-      renderItem={({item, index}) => (
-        <DripCard
-          drip={item}
-          slot={slot}
-          onEdit={() => navigation.navigate('SheetDrip', {slotId, dripId: item.id})}
-          onRemove={() => remove(item, index)}
-        />
-      )}
-      ListEmptyComponent={<EmptyState icon="iv-bag" title={t('drips.empty.title')} text={t('drips.empty.text')} />}
+      // Clipping on Android would take the focus from a field in the header.
+      removeClippedSubviews={false}
+      ListHeaderComponent={
+        <Column gap={16}>
+          <UnitNumbersNotice />
+          {slot.drips.length > 0 ? (
+            <DripCards slot={slot} />
+          ) : (
+            <EmptyState icon="iv-bag" title={t('drips.empty.title')} text={t('drips.empty.text')} />
+          )}
+          {newestFirst.length > 0 && <Section title={t('drips.changes.title')} />}
+        </Column>
+      }
+      data={newestFirst}
+      renderItem={({item}) => <ChangeLine change={item} now={now} />}
       add={{label: t('drips.add'), onPress: () => navigation.navigate('SheetDrip', {slotId})}}
     />
   );

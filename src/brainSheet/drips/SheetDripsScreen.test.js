@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {findControl, openApp, tap, type} from '../../../test/app.js';
+import {chooseFromMenu, findControl, openApp, tap, type} from '../../../test/app.js';
 import {testSlot} from '../../../test/patients.js';
 import {openStores} from '../../../test/phone.js';
 
@@ -43,7 +43,8 @@ test('the sheet shows a drip’s drug, bag, dose and rate', async () => {
   await tap('Brain Sheets', 'Patient A');
 
   expect(screen.getByText('Norepinephrine')).toBeOnTheScreen();
-  expect(screen.getByText('0.1 mcg/kg/min at 30 mL/h')).toBeOnTheScreen();
+  expect(screen.getByText('0.1 mcg/kg/min')).toBeOnTheScreen();
+  expect(screen.getByText('30 mL/h')).toBeOnTheScreen();
   expect(screen.getByText('4 mg in 250 mL · dosed for 80 kg')).toBeOnTheScreen();
 });
 
@@ -54,16 +55,25 @@ test('a drip says when the sheet’s weight has moved from its own', async () =>
 
 test('a new dose is worked out with the drip’s own weight', async () => {
   const phone = await openDrips({weightKg: 84, drips: [NOREPINEPHRINE]});
-  await tap('Edit Norepinephrine');
+  await chooseFromMenu('Actions for Norepinephrine', 'Edit bag or weight');
   await type('Dose', '0.2');
   await tap('Save');
 
   expect(await storedDrips(phone)).toEqual([{...NOREPINEPHRINE, dose: 0.2, rateMlHr: 60}]);
 });
 
+test('saving an untouched form keeps the rate that she read off the pump', async () => {
+  const drips = [{...NOREPINEPHRINE, dose: 0.107, rateMlHr: 32}];
+  const phone = await openDrips({drips});
+  await chooseFromMenu('Actions for Norepinephrine', 'Edit bag or weight');
+  await tap('Save');
+
+  expect(await storedDrips(phone)).toEqual(drips);
+});
+
 test('a drip with a bad dose can’t be saved', async () => {
   await openDrips({drips: [NOREPINEPHRINE]});
-  await tap('Edit Norepinephrine');
+  await chooseFromMenu('Actions for Norepinephrine', 'Edit bag or weight');
   await type('Dose', '1.2.3');
 
   expect(await findControl('Save')).toBeDisabled();
@@ -77,17 +87,18 @@ test('leaving an unsaved drip asks first', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('removing the last drip shows the empty state', async () => {
+test('stopping the last drip shows the empty state', async () => {
   await openDrips({drips: [NOREPINEPHRINE]});
-  await tap('Remove Norepinephrine');
+  await chooseFromMenu('Actions for Norepinephrine', 'Stop the drip');
 
-  expect(screen.getByText('No drips entered')).toBeOnTheScreen();
+  expect(screen.getByText('No drips on this sheet')).toBeOnTheScreen();
 });
 
-test('Undo puts a removed drip back in its place', async () => {
+test('Undo puts a stopped drip back in its place', async () => {
   const drips = [NOREPINEPHRINE, {...NOREPINEPHRINE, id: 'drip-2', drugId: null, drugName: 'Study drug'}];
   const phone = await openDrips({drips});
-  await tap('Remove Norepinephrine', 'Undo');
+  await chooseFromMenu('Actions for Norepinephrine', 'Stop the drip');
+  await tap('Undo');
 
   expect(await storedDrips(phone)).toEqual(drips);
 });

@@ -2,15 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {Tile} from '../../components/Tile.js';
 import {TileChoice} from '../../components/TileChoice.js';
 import {bagLabel, standardStrength} from '../bagLabel.js';
-import {bagEntry, isEmptyBag} from '../infusionEntry.js';
+import {bagEntry, isEmptyBag, isSameBag} from '../infusionEntry.js';
 import {ContentsFields} from './ContentsFields.js';
 
-function isSameBag(a, b) {
-  return a.amount === b.amount && a.amountUnit === b.amountUnit && a.volumeMl === b.volumeMl;
-}
-
-export function BagField({standardBags, usualDoseUnit, bag, onChange}) {
+export function BagField({dosing, bag, onChange}) {
   const {t} = useTranslation();
+  const {bags: standardBags, doseUnits, areBagsUnitsOwn} = dosing;
   const chosen = standardBags.findIndex((standard) => isSameBag(bagEntry(standard), bag));
   const isOther = bag.isTyped || (chosen === -1 && !isEmptyBag(bag));
   const typedBag = <ContentsFields container="bag" contents={bag} onChange={onChange} />;
@@ -20,13 +17,14 @@ export function BagField({standardBags, usualDoseUnit, bag, onChange}) {
   const options = standardBags.map((standard, index) => ({
     value: index,
     label: bagLabel(standard, t),
-    detail: standard.volumeMl !== 1 && standardStrength(standard, usualDoseUnit),
+    detail: standard.volumeMl !== 1 && standardStrength(standard, doseUnits[0]),
   }));
 
   return (
     <>
       <TileChoice
         label={t('calculators.bag.label')}
+        hint={areBagsUnitsOwn && t('calculators.bag.unitsOwn')}
         options={options}
         value={isOther ? null : chosen}
         onChange={(index) => onChange(bagEntry(standardBags[index]))}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {searchYSiteDrugs} from '../../compatibility/ySiteDrugs.js';
 import {Field} from '../../components/Field.js';
 import {Row} from '../../components/Layout.js';
 import {SearchField} from '../../components/SearchField.js';
@@ -11,7 +12,7 @@ const SHORT_LIST = 3;
 // These stand in for recent drugs until she has some.
 const COMMON_DRUG_IDS = ['norepinephrine', 'heparin', 'propofol'];
 
-/** Picks a listed drug, or takes any name that she types. */
+/** Picks a listed drug or one that the Y-site table knows, or takes any name that she types. */
 export function DrugSearch({onPick}) {
   const {t} = useTranslation();
   const [recentIds, remember] = useRecents('infusions');
@@ -21,7 +22,7 @@ export function DrugSearch({onPick}) {
   const isShortList = typedName === '' && !wantsAll;
   const drugs = isShortList
     ? searchDrugs('', [...recentIds, ...COMMON_DRUG_IDS]).slice(0, SHORT_LIST)
-    : searchDrugs(query, recentIds);
+    : [...new Set([...searchDrugs(query, recentIds), ...searchYSiteDrugs(query)])];
 
   function pick(drug) {
     remember(drug.id);

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {splitDoseUnit} from '../../../common/units.js';
-import {dosingFor} from '../drugs.js';
-import {EMPTY_INFUSION, withDrug} from '../infusionEntry.js';
+import {useConfirm} from '../../components/Confirm.js';
+import {UnitNumbersNotice} from '../../components/UnitNumbersNotice.js';
+import {EMPTY_INFUSION, hasTyping, withDrug} from '../infusionEntry.js';
+import {useDosing} from '../useDosing.js';
 import {BagField} from './BagField.js';
 import {Chosen} from './Chosen.js';
 import {DoseUnitField} from './DoseUnitField.js';
@@ -12,11 +14,20 @@ import {DrugSearch} from './DrugSearch.js';
 export function InfusionFields({form, slot, onChange}) {
   const {t} = useTranslation();
   const {infusion} = form;
-  const {bags, doseUnits} = dosingFor(infusion.drugId, slot?.age);
+  const confirm = useConfirm();
+  const dosing = useDosing(infusion.drugId, slot?.age);
   const edit = (changes) => onChange({infusion: {...infusion, ...changes}});
+
+  // One drug's dose must never be read as another's, so it goes with the drug.
+  async function changeDrug() {
+    if (!hasTyping(infusion) || (await confirm(t('calculators.drug.changeQuestion', {returnObjects: true})))) {
+      edit(EMPTY_INFUSION);
+    }
+  }
 
   return (
     <>
+      <UnitNumbersNotice />
       <DosingWeightField
         entry={form.weight}
         slot={slot}
@@ -30,12 +41,12 @@ export function InfusionFields({form, slot, onChange}) {
           icon="iv-bag"
           name={infusion.drugName}
           changeLabel={t('calculators.drug.change')}
-          onChange={() => edit(EMPTY_INFUSION)}
+          onChange={changeDrug}
         />
       )}
-      <BagField standardBags={bags} usualDoseUnit={doseUnits[0]} bag={infusion.bag} onChange={(bag) => edit({bag})} />
+      <BagField dosing={dosing} bag={infusion.bag} onChange={(bag) => edit({bag})} />
       <DoseUnitField
-        usualUnits={doseUnits}
+        usualUnits={dosing.doseUnits}
         doseUnit={infusion.doseUnit}
         contents={infusion.bag}
         onChange={(doseUnit) => edit({doseUnit})}

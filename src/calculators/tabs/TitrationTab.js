@@ -10,12 +10,13 @@ import {AmountField} from '../fields/AmountField.js';
 import {InfusionFields} from '../fields/InfusionFields.js';
 import {titrationAnswer} from '../infusionAnswers.js';
 import {titrationEntry} from '../infusionEntry.js';
+import {useDosing} from '../useDosing.js';
 import {TitrationRow} from './TitrationRow.js';
 
-function RangeFields({infusion, age, answer, onChange}) {
+function RangeFields({infusion, dosing, answer, onChange}) {
   const {t} = useTranslation();
   const typed = infusion.titration;
-  return Object.entries(titrationEntry(infusion, age)).map(([field, text]) => (
+  return Object.entries(titrationEntry(infusion, dosing)).map(([field, text]) => (
     <AmountField
       key={field}
       label={t(`calculators.titration.${field}`)}
@@ -31,7 +32,8 @@ function RangeFields({infusion, age, answer, onChange}) {
 export function TitrationTab({form, slot, top, onChange}) {
   const {t} = useTranslation();
   const {drugId, doseUnit} = form.infusion;
-  const answer = titrationAnswer(form.infusion, form.weight, slot?.age);
+  const dosing = useDosing(drugId, slot?.age);
+  const answer = titrationAnswer(form.infusion, form.weight, dosing);
   const doses = answer.doses ?? [];
 
   return (
@@ -51,7 +53,7 @@ export function TitrationTab({form, slot, top, onChange}) {
           <InfusionFields form={form} slot={slot} onChange={onChange} />
           <RangeFields
             infusion={form.infusion}
-            age={slot?.age}
+            dosing={dosing}
             answer={answer}
             onChange={(infusion) => onChange({infusion})}
           />
@@ -61,7 +63,7 @@ export function TitrationTab({form, slot, top, onChange}) {
       ListFooterComponent={
         <Column gap={16} style={styles.belowTable}>
           <AnswerDetails answer={answer} />
-          <DrugGuidance drugId={drugId} age={slot?.age} />
+          <DrugGuidance dosing={dosing} />
         </Column>
       }
       footer={

@@ -12,19 +12,23 @@ import {DosingWeightField} from '../fields/DosingWeightField.js';
 import {InfusionFields} from '../fields/InfusionFields.js';
 import {rateAnswer} from '../infusionAnswers.js';
 import {isEmptyBag} from '../infusionEntry.js';
+import {SaveAsDrip} from '../SaveAsDrip.js';
 import {singleDoseAnswer} from '../singleDoseAnswer.js';
+import {useDosing} from '../useDosing.js';
 
 const SINGLE_DOSE_UNITS = ['mg/kg', 'mcg/kg', 'units/kg', 'mEq/kg'];
 
 function Infusion({form, slot, onChange, children}) {
-  const answer = rateAnswer(form.infusion, form.weight, slot?.age);
+  const dosing = useDosing(form.infusion.drugId, slot?.age);
+  const answer = rateAnswer(form.infusion, form.weight, dosing);
   return (
     <Screen footer={<AnswerBar answer={answer} slot={slot} />}>
       {children}
       <InfusionFields form={form} slot={slot} onChange={onChange} />
       <DoseField entry={form.infusion} onChange={(infusion) => onChange({infusion})} />
+      {!answer.error && <SaveAsDrip form={form} solveFor="rate" slot={slot} />}
       <AnswerDetails answer={answer} />
-      <DrugGuidance drugId={form.infusion.drugId} age={slot?.age} />
+      <DrugGuidance dosing={dosing} />
     </Screen>
   );
 }

@@ -75,8 +75,15 @@ describe('an infusion', () => {
   test('carries no dose over to the next drug', async () => {
     await chooseDrug('DOPamine', '400 mg in 250 mL');
     await type('Dose', '5');
-    await tap(/Change drug/, 'Norepinephrine');
+    await tap(/Change drug/, 'Clear and change', 'Norepinephrine');
     expect(screen.getByLabelText('Dose')).toHaveDisplayValue('');
+  });
+
+  test('keeps what she typed if she decides not to change the drug', async () => {
+    await chooseDrug('DOPamine', '400 mg in 250 mL');
+    await type('Dose', '5');
+    await tap(/Change drug/, 'Cancel');
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('5');
   });
 
   test('keeps the unit of a dose typed before the drug', async () => {
