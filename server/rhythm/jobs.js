@@ -11,12 +11,11 @@ const SWEEP_MS = 15 * SECOND_MS;
 const READER_FAILED = {status: 503, error: 'readerFailed', message: "The picture couldn't be read. Try again."};
 
 /** A picture stays in the memory of the server that took it. Any copy of the server can give its result. */
-export function createJobs({pool, clock, logger, background, rhythmReader = createReader()}) {
+export function createJobs({pool, clock, logger, background, readRhythm = createReader()}) {
   const uploading = new Set();
   const reading = new Set();
 
   background.every('sweep rhythm jobs', SWEEP_MS, () => deleteExpiredJobs(pool, clock.now()));
-  background.onStop('close the rhythm reader', rhythmReader.close);
 
   /** Goes before the body is read, so that a crowd of uploads can't fill the memory. */
   function requireRoom(request, response, next) {
@@ -29,7 +28,7 @@ export function createJobs({pool, clock, logger, background, rhythmReader = crea
   }
 
   async function run(id, bytes) {
-    const outcome = await rhythmReader.read(bytes).catch((error) => {
+    const outcome = await readRhythm(bytes).catch((error) => {
       logger.error({error}, 'rhythm job failed');
       return READER_FAILED;
     });
@@ -38,7 +37,7 @@ export function createJobs({pool, clock, logger, background, rhythmReader = crea
   }
 
   async function start(userId, bytes) {
-    const id = await insertJob(pool, userId, clock.now() + LONGEST_READ_MS);
+    const id = await insertJob(pool, userId, clock.now() + MOST_PICTURES_HELD * LONGEST_READ_MS);
     reading.add(id);
     background.run('rhythm job', () => run(id, bytes));
     return id;

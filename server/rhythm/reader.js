@@ -1,20 +1,28 @@
-import {Piscina} from 'piscina';
-import {MINUTE_MS, SECOND_MS} from '../../common/time.js';
+import {execFile} from 'node:child_process';
+import {pipeline} from 'node:stream/promises';
+import {fileURLToPath} from 'node:url';
+import {promisify} from 'node:util';
+import {SECOND_MS} from '../../common/time.js';
 
-const IDLE_MS = 10 * SECOND_MS;
-export const LONGEST_READ_MS = MINUTE_MS;
+export const LONGEST_READ_MS = 30 * SECOND_MS;
 
-/** Reads pictures one at a time in a worker thread, which starts when needed and ends when idle. */
+const WORKER = fileURLToPath(new URL('./worker.js', import.meta.url));
+// The worker decodes users' files, so it is given none of the server's settings.
+const WORKER_OPTIONS = {env: {}, timeout: LONGEST_READ_MS, maxBuffer: 5_000_000};
+
+// A process, not a thread: glibc keeps what a thread has freed, so the server would stay at its largest for good.
+async function readInWorker(bytes) {
+  const running = promisify(execFile)(process.execPath, [WORKER], WORKER_OPTIONS);
+  const [{stdout}] = await Promise.all([running, pipeline([bytes], running.child.stdin)]);
+  return JSON.parse(stdout);
+}
+
+/** Gives `read(bytes)`, which reads pictures one at a time, each in a worker that ends with it. */
 export function createReader() {
-  const workers = new Piscina({
-    filename: new URL('./worker.js', import.meta.url).href,
-    name: 'readPicture',
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_MS,
-  });
-  return {
-    read: (bytes) => workers.run(bytes, {signal: AbortSignal.timeout(LONGEST_READ_MS)}),
-    close: () => workers.close(),
+  let lastTurn = Promise.resolve();
+  return function read(bytes) {
+    const outcome = lastTurn.then(() => readInWorker(bytes));
+    lastTurn = Promise.allSettled([outcome]);
+    return outcome;
   };
 }

@@ -23,8 +23,8 @@ async function subscriber(of = server) {
   return nurse;
 }
 
-async function serverThatReads(context, read, close = async () => {}) {
-  const other = await startServer({databaseUrl: server.databaseUrl, rhythmReader: {read, close}});
+async function serverThatReads(context, readRhythm) {
+  const other = await startServer({databaseUrl: server.databaseUrl, readRhythm});
   context.after(other.stop);
   return other;
 }
@@ -64,6 +64,10 @@ test('a reading needs a subscription', async () => {
 
 test('a file that is not a picture is refused', async () => {
   assertRefused(await analyze(await subscriber(), Buffer.from('Shift notes')), 400, 'notAnImage');
+});
+
+test('an empty file is refused', async () => {
+  assertRefused(await analyze(await subscriber(), Buffer.alloc(0)), 400, 'notAnImage');
 });
 
 test('a picture that is cut short is refused', async () => {
@@ -110,13 +114,8 @@ test('readings past the hourly limit are refused', async (context) => {
 test('a server with a full queue takes no more pictures', async (context) => {
   let release;
   const stuck = new Promise((resolve) => (release = resolve));
-  const nurse = await subscriber(
-    await serverThatReads(
-      context,
-      () => stuck,
-      () => release({}),
-    ),
-  );
+  context.after(() => release({}));
+  const nurse = await subscriber(await serverThatReads(context, () => stuck));
   for (let sent = 0; sent < MOST_PICTURES_HELD; sent++) {
     assert.equal((await send(nurse)).status, 202);
   }

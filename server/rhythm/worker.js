@@ -1,4 +1,5 @@
-// Runs in a worker thread. The main thread never loads sharp or the analyser.
+// Reads the picture on its standard input, and prints the outcome. The server never loads sharp or the analyser.
+import {buffer} from 'node:stream/consumers';
 import sharp from 'sharp';
 import {analyze} from '../../common/rhythm/analyze.js';
 import {decodeImage} from './decodeImage.js';
@@ -7,8 +8,7 @@ import {decodeImage} from './decodeImage.js';
 const MAX_PIXELS = 4_200_000;
 const TOO_MANY_PIXELS = {error: 'imageTooLarge', message: `The picture is over ${MAX_PIXELS / 1e6} megapixels.`};
 
-// sharp would otherwise keep recent pictures in memory, and try its other decoders on a file's header.
-sharp.cache(false);
+// sharp would otherwise try its other decoders on a file's header.
 sharp.block({operation: ['VipsForeignLoad']});
 sharp.unblock({operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer']});
 
@@ -23,8 +23,9 @@ async function hasTooManyPixels(file) {
 }
 
 /** Gives {result}, or the {error, message} of a file that can't be read. */
-export async function readPicture(bytes) {
-  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+async function readPicture(file) {
   const image = (await hasTooManyPixels(file)) ? TOO_MANY_PIXELS : await decodeImage(file);
   return image.error ? image : {result: {...analyze(image), width: image.width, height: image.height}};
 }
+
+process.stdout.write(JSON.stringify(await readPicture(await buffer(process.stdin))));
