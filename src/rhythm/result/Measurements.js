@@ -24,7 +24,7 @@ function Measurement({name, value, unit}) {
 export function Measurements({record}) {
   return (
     <Card>
-      <Row wrap style={styles.cells}>
+      <Row wrap gap={12} style={styles.cells}>
         <Measurement name={record.rateEntered ? 'rateEntered' : 'rate'} value={record.rateBpm} unit="bpm" />
         {Object.entries(INTERVALS).map(([name, field]) => (
           <Measurement key={name} name={name} value={record[field]} unit="ms" />

@@ -31,15 +31,27 @@ function LegButtons({name, onNudge}) {
   );
 }
 
-export function CaliperControls({calipers, onMove}) {
+export function CaliperSpan({calipers}) {
   const {t} = useTranslation();
   const {ms, bpm} = readCalipers(calipers);
   return (
+    <Column fill gap={0} accessible aria-live="polite">
+      <Text variant="title" align="center">
+        {t('rhythm.calipers.span', {ms})}
+      </Text>
+      {bpm !== null && (
+        <Text variant="small" tone="muted" align="center">
+          {t('rhythm.calipers.rate', {bpm})}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function CaliperButtons({calipers, onMove}) {
+  const {t} = useTranslation();
+  return (
     <Column gap={0}>
-      <Row wrap spread accessible aria-live="polite">
-        <Text variant="title">{t('rhythm.calipers.span', {ms})}</Text>
-        {bpm !== null && <Text tone="muted">{t('rhythm.calipers.rate', {bpm})}</Text>}
-      </Row>
       {LEGS.map((leg) => (
         <LegButtons
           key={leg}

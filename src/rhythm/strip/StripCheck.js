@@ -8,7 +8,7 @@ import {Column, Row} from '../../components/Layout.js';
 import {Section} from '../../components/Section.js';
 import {SegmentedControl} from '../../components/SegmentedControl.js';
 import {Text} from '../../components/Text.js';
-import {CaliperControls} from './CaliperControls.js';
+import {CaliperButtons, CaliperSpan} from './CaliperControls.js';
 import {moveLeg, openCalipers} from './calipers.js';
 import {CaliperStrip} from './CaliperStrip.js';
 import {levelView} from './levelView.js';
@@ -17,6 +17,17 @@ import {useStripScroll} from './useStripScroll.js';
 import {WholeStrip} from './WholeStrip.js';
 
 const TABS = ['marks', 'calipers'];
+
+function Legend() {
+  const {t} = useTranslation();
+  return (
+    <Column fill>
+      <Text variant="small" tone="muted" align="center">
+        {t('rhythm.strip.legend')}
+      </Text>
+    </Column>
+  );
+}
 
 /** Her own photo, enlarged, under either the reader's marks or her calipers. */
 export function StripCheck({photo, result}) {
@@ -52,19 +63,15 @@ export function StripCheck({photo, result}) {
         </ScrollView>
         <Row gap={0}>
           <IconButton icon="arrow-left" label={t('rhythm.strip.earlier')} onPress={() => page(-1)} />
-          <Column fill>
-            <Text variant="small" tone="muted" align="center">
-              {t(`rhythm.strip.hints.${tab}`)}
-            </Text>
-          </Column>
+          {tab === 'marks' ? <Legend /> : <CaliperSpan calipers={calipers} />}
           <IconButton icon="arrow-right" label={t('rhythm.strip.later')} onPress={() => page(1)} />
         </Row>
       </Card>
-      {tab === 'calipers' && <CaliperControls calipers={calipers} onMove={moveAndReveal} />}
+      {tab === 'calipers' && <CaliperButtons calipers={calipers} onMove={moveAndReveal} />}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  window: {overflow: 'hidden'},
+  window: {overflow: 'hidden', paddingBottom: 4},
 });

@@ -2,7 +2,7 @@ import {durationOf, markAt, tracePoints} from '../../../common/rhythm/overlay.js
 
 // A small box of 25 mm/s paper comes out 8 dp wide, a little over life size.
 const DP_PER_SECOND = 200;
-const TALLEST_DP = 280;
+const TALLEST_DP = 220;
 // Android draws an SVG into one bitmap of its full size.
 const WIDEST_DP = 2200;
 const MARGIN_DP = 24;
