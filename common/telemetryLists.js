@@ -56,7 +56,9 @@ export const SCREENS = [
   'PatientDetails',
   'Paywall',
   'Privacy',
+  'QuickNote',
   'Renewal',
+  'Report',
   'Rhythm',
   'RhythmHistory',
   'Role',
@@ -77,6 +79,11 @@ export const SCREENS = [
   'StudyTopic',
   'Templates',
   'Terms',
+  'ToChart',
+  'ToChartPatients',
+  'UnitDrug',
+  'UnitLab',
+  'UnitNumbers',
 ];
 
 // Reading about unions is her own business. No event is made on these screens, not even for a crash.
