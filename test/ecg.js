@@ -14,8 +14,8 @@ function zigzag(...levels) {
   };
 }
 
-function pWave(start) {
-  return {start, length: 0.1, shape: hump(0.15)};
+function pWave(start, {pMv}) {
+  return {start, length: 0.1, shape: hump(pMv)};
 }
 
 function narrowBeat(start, {qrsMs, qtMs}) {
@@ -34,7 +34,7 @@ function wideBeat(start) {
 }
 
 function sinusBeat(start, shape) {
-  return [pWave(start - shape.prMs / 1000), ...narrowBeat(start, shape)];
+  return [pWave(start - shape.prMs / 1000, shape), ...narrowBeat(start, shape)];
 }
 
 /** Times at a rate, from before the strip starts until after it ends. Each gap varies by up to `jitter` of itself. */
@@ -77,12 +77,12 @@ function everyFourthEarlyAndWide(strip) {
 function droppedBeats({cycle = 4, prStepMs = 0, ...strip}) {
   return times(strip).flatMap((start, index) => {
     const pr = (strip.prMs + (index % cycle) * prStepMs) / 1000;
-    return [pWave(start), ...(index % cycle === cycle - 1 ? [] : narrowBeat(start + pr, strip))];
+    return [pWave(start, strip), ...(index % cycle === cycle - 1 ? [] : narrowBeat(start + pr, strip))];
   });
 }
 
 function completeBlock({atrialBpm = 83, ...strip}) {
-  return [...withoutP(strip), ...times({...strip, rateBpm: atrialBpm}).map((start) => pWave(start + 0.3))];
+  return [...withoutP(strip), ...times({...strip, rateBpm: atrialBpm}).map((start) => pWave(start + 0.3, strip))];
 }
 
 function paced(strip) {
@@ -112,11 +112,11 @@ export const DRAWN_RHYTHMS = Object.keys(RHYTHMS);
 
 /**
  * A textbook lead II strip of a rhythm, as `{millivolts, hz}`.
- * `rateBpm`, `prMs`, `qrsMs` and `qtMs` may be set. In second-degree block, the rate is that of the P waves.
+ * `rateBpm`, `pMv`, `prMs`, `qrsMs` and `qtMs` may be set. In second-degree block, the rate is that of the P waves.
  */
 export function makeEcg(rhythm, {seconds = 6, hz = 250, noiseMv = 0.01, seed = 1, ...chosen} = {}) {
   const random = seededRandom(seed);
-  const {waves, ...shape} = {prMs: 160, qrsMs: 90, ...RHYTHMS[rhythm], ...chosen};
+  const {waves, ...shape} = {pMv: 0.15, prMs: 160, qrsMs: 90, ...RHYTHMS[rhythm], ...chosen};
   const qtMs = Math.min(480, 410 * Math.sqrt(60 / shape.rateBpm));
   const millivolts = Float32Array.from({length: Math.round(seconds * hz)}, () => random(-noiseMv, noiseMv));
   for (const wave of waves({qtMs, ...shape, seconds, random})) {

@@ -3,7 +3,7 @@ import {writeFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import {format, resolveConfig} from 'prettier';
 import {describeStrip} from '../../common/rhythm/signal/features/describeStrip.js';
-import {runNetwork} from '../../common/rhythm/signal/network.js';
+import {nameRhythm} from '../../common/rhythm/signal/nameRhythm.js';
 import {best, mean} from '../../common/rhythm/signal/statistics.js';
 import {surveyStrip} from '../../common/rhythm/signal/surveyStrip.js';
 import {print} from '../bench/measure.js';
@@ -17,22 +17,28 @@ const NETWORK_FILE = fileURLToPath(new URL('../../json/rhythmNetwork.json', impo
 const CUT_SECONDS = [10, 10, 10, 10, 8, 6, 6, 6, 6, 5, 4, 3];
 const REBUILT_CUT_SECONDS = [10, 10, 6, 6, 6, 4];
 
+function networkLabel(rhythm) {
+  return rhythm.startsWith('sinus') ? 'sinus' : rhythm;
+}
+
 /** An example from each strip that has beats. Each is played a little fast or slow, as another patient's might be. */
 function examplesOf(strips, seconds, random) {
   return strips.flatMap((strip) => {
     const {millivolts, hz} = asPhotographed(strip, seconds, random);
     const surveyed = surveyStrip({millivolts, hz: hz * random(0.97, 1.03)});
-    const label = strip.rhythm.startsWith('sinus') ? 'sinus' : strip.rhythm;
-    return surveyed.beats.length === 0 ? [] : {features: describeStrip(surveyed), label};
+    return surveyed.beats.length === 0 ? [] : {features: describeStrip(surveyed), label: networkLabel(strip.rhythm)};
   });
 }
 
-/** Softens or sharpens the network's chances until they best fit patients that it hasn't seen. */
+function squaredConfidenceError(network, example) {
+  const {label, confidence} = nameRhythm(network, example.features);
+  return (confidence - Number(networkLabel(label) === example.label)) ** 2;
+}
+
+/** Softens or sharpens the network's chances until the confidence best fits patients that it hasn't seen. */
 function calibrate(network, examples) {
   const candidates = Array.from({length: 21}, (_, step) => ({...network, temperature: (12 + step) / 20}));
-  return best(candidates, (candidate) =>
-    mean(examples.map(({features, label}) => Math.log(runNetwork(candidate, features)[label]))),
-  );
+  return best(candidates, (candidate) => -mean(examples.map((example) => squaredConfidenceError(candidate, example))));
 }
 
 const [folder] = process.argv.slice(2);

@@ -1,5 +1,6 @@
 import {resample} from '../../common/rhythm/signal/cleanTrace.js';
 import {addWave, bridge, cutWave, HZ} from '../../common/rhythm/signal/filters.js';
+import {differences} from '../../common/rhythm/signal/statistics.js';
 import {surveyStrip} from '../../common/rhythm/signal/surveyStrip.js';
 import {CENTRE} from '../../common/rhythm/signal/typicalBeat.js';
 
@@ -28,10 +29,30 @@ function secondDegreeBlock(random) {
   return {ps, beats: ps.flatMap((time, index) => (index % cycle === cycle - 1 ? [] : time + prAt(index % cycle)))};
 }
 
+function flutter(random) {
+  const teeth = ticks(random(240, 330), random, 0.005);
+  const [fewest, spread, delay] = [Math.floor(random(2, 5)), random() < 0.3 ? 3 : 0, random(0, 0.2)];
+  const beats = [];
+  for (let tooth = 0; tooth < teeth.length; tooth += fewest + Math.floor(random(0, spread))) {
+    beats.push(teeth[tooth] + delay);
+  }
+  return {ps: [], beats, teeth};
+}
+
+function addSawtooth(millivolts, teeth, random) {
+  const [depth, fallShare] = [random(0.12, 0.35), random(0.5, 0.78)];
+  const starts = teeth.map((time) => Math.round(time * HZ));
+  differences(starts).forEach((length, index) => {
+    const tooth = Array.from({length}, (_, at) => Math.min(at / fallShare, (length - at) / (1 - fallShare)) / length);
+    addWave(millivolts, tooth, starts[index], -depth);
+  });
+}
+
 // Sinus rhythm and first-degree block are here so that being rebuilt is no clue to the label.
 const TIMINGS = {
   sinus: (random) => conducted(ticks(random(42, 130), random), random(0.13, 0.185)),
   avb1: (random) => conducted(ticks(random(45, 90), random), random(0.22, 0.38)),
+  aflutter: flutter,
   avb2: secondDegreeBlock,
   avb3: (random) => ({ps: ticks(random(62, 115), random), beats: ticks(random(25, 55), random, 0.01)}),
   junctional: (random) => ({ps: [], beats: ticks(random(38, 90), random, 0.01)}),
@@ -52,7 +73,7 @@ function noiseOf({beats, waves: {p}, pWaves}) {
 export function rebuildAs(rhythm, donor, random) {
   const strip = surveyStrip(donor);
   const {p, qrs, t} = strip.waves;
-  const {ps, beats} = TIMINGS[rhythm](random);
+  const {ps, beats, teeth = []} = TIMINGS[rhythm](random);
   const gap = ((beats.at(-1) - beats[0]) * HZ) / (beats.length - 1);
   const qrsAndT = cutWave(strip.typical, qrs.start, t.end);
   const qrsLength = qrs.end - qrs.start;
@@ -63,6 +84,7 @@ export function rebuildAs(rhythm, donor, random) {
   const millivolts = noiseOf(strip).map((value) => value * noisiness);
   ps.forEach((time) => addWave(millivolts, pWave, Math.round(time * HZ), random(0.9, 1.1)));
   beats.forEach((time) => addWave(millivolts, beat, Math.round(time * HZ), random(0.96, 1.04)));
+  addSawtooth(millivolts, teeth, random);
   return {id: `${donor.id} as ${rhythm}`, rhythm, millivolts, hz: HZ};
 }
 
@@ -72,7 +94,7 @@ export function rebuildStrips(strips, random) {
   const isWide = ({qrs}) => qrs.end - qrs.start > 0.14 * HZ;
   const wide = strips.filter((strip) => strip.rhythm === 'paced' && isWide(wavesOf(strip)));
   const plain = strips.filter((strip) => /^sinus(-brady)?$/.test(strip.rhythm) && wavesOf(strip).p.height > 0.05);
-  const rhythms = ['sinus', 'avb2', 'avb3', 'avb1', 'sinus', 'avb2', 'avb3', 'junctional', 'svt'];
+  const rhythms = ['sinus', 'avb2', 'avb3', 'avb1', 'sinus', 'avb2', 'avb3', 'junctional', 'svt', 'aflutter'];
   return [
     ...wide.map((donor) => rebuildAs('vt', donor, random)),
     ...plain.map((donor) => rebuildAs(rhythms[Math.floor(random(0, rhythms.length))], donor, random)),

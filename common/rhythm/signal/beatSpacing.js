@@ -3,8 +3,8 @@ import {HZ} from './filters.js';
 import {findBeats} from './findBeats.js';
 import {best, differences, mean, median, ratio, span} from './statistics.js';
 
-/** The lengths of time that a monitor's trace might cover. */
-const GUESSED_SECONDS = [2.5, 3.2, 4, 5, 6.3, 8, 10, 12.5];
+/** The lengths of time that a monitor's trace might cover, likeliest first. */
+const GUESSED_SECONDS = [6.3, 5, 8, 4, 10, 3.2, 12.5, 2.5];
 const LEAST_AGREEING = 3;
 
 function spacingIfLasting(seconds, millivolts) {

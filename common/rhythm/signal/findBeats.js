@@ -1,8 +1,9 @@
 import {humps, msIn, peaks, rises, samplesIn, smooth} from './filters.js';
+import {takeSecondLook} from './secondLook.js';
 import {median, quantile, ratio} from './statistics.js';
 
 const REFRACTORY_MS = 190;
-const LEAST_SWING_MV = 0.03;
+const LEAST_SWING_MV = 0.015;
 const SHARPNESS_WEIGHT = 0.8;
 
 // Strengths are shares of a usual beat's.
@@ -27,8 +28,7 @@ function activity(trace, reachMs) {
 }
 
 /** Every burst of activity. A narrow QRS stands out by its `sharpness`, and a wide one by its `swing`. */
-function findBursts(trace) {
-  const smoothed = smooth(trace, 8);
+function findBursts(smoothed) {
   const sharp = activity(humps(smoothed, 16), 28);
   const broad = activity(rises(smoothed, 16), 60);
   const perSharpness = ratio(SHARPNESS_WEIGHT, sharp.usual);
@@ -64,15 +64,16 @@ function isPWave(burst, after) {
 
 /** The QRS complexes, in order, as `{at, sharpness, swing}`. */
 export function findBeats(trace) {
-  const likely = findBursts(trace)
-    .filter((burst) => burst.swing > LEAST_SWING_MV)
-    .filter((burst, index, all) => !isTWave(burst, all[index - 1]) && !isPWave(burst, all[index + 1]));
+  const smoothed = smooth(trace, 8);
+  const bursts = findBursts(smoothed).filter((burst) => burst.swing > LEAST_SWING_MV);
+  const likely = bursts.filter(
+    (burst, index, all) => !isTWave(burst, all[index - 1]) && !isPWave(burst, all[index + 1]),
+  );
   const usual = median(likely.map((burst) => burst.strength).filter((strength) => strength > FAIR));
   // Near either end, a burst may be the T or P wave of a QRS that is off the strip.
   const isNearEnd = ({at}) => msIn(at) < 400 || msIn(trace.length - at) < 200;
   const isBeat = (burst) =>
     isNearEnd(burst) ? burst.strength > 0.6 * usual : burst.strength > FAIR * usual || burst.isLargeAndWide;
-  return likely
-    .filter((burst) => burst.isSmallAndCrisp || isBeat(burst))
-    .map(({at, sharpness, swing}) => ({at, sharpness, swing}));
+  const beats = likely.filter((burst) => burst.isSmallAndCrisp || isBeat(burst));
+  return takeSecondLook(beats, bursts, smoothed).map(({at, sharpness, swing}) => ({at, sharpness, swing}));
 }

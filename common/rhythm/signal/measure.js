@@ -3,6 +3,8 @@ import {hasPWaves, hasVaryingPr} from './signs.js';
 import {CENTRE} from './typicalBeat.js';
 
 const WITH_PR = ['sinus', 'sinus-brady', 'sinus-tachy', 'avb1', 'avb2', 'pvc'];
+// In these the T wave never returns to a baseline, so it has no end to measure to.
+const WITHOUT_QT = ['vt', 'aflutter'];
 const LEAST_T_MV = 0.03;
 
 export const NOT_MEASURED = {rateBpm: null, prMs: null, qrsMs: null, qtMs: null, qtcMs: null};
@@ -15,7 +17,7 @@ export function bazettQtc(qtMs, rateBpm) {
 export function measure(strip, features, label) {
   const rateBpm = Math.round(features.rateBpm);
   const hasPr = WITH_PR.includes(label) && hasPWaves(features) && !hasVaryingPr(features);
-  const hasQt = label !== 'vt' && Math.abs(strip.waves.t.height) >= LEAST_T_MV;
+  const hasQt = !WITHOUT_QT.includes(label) && Math.abs(strip.waves.t.height) >= LEAST_T_MV;
   return {
     rateBpm,
     prMs: hasPr ? features.prMs : null,

@@ -1,7 +1,7 @@
 import {smooth} from './filters.js';
 import {runNetwork} from './network.js';
 import {mayReassure, REASSURING} from './reassurance.js';
-import {span} from './statistics.js';
+import {shareOf, span} from './statistics.js';
 import {textbookRhythm} from './textbookRules.js';
 
 const RULE_WEIGHT = 0.6;
@@ -9,14 +9,14 @@ const UNCERTAIN = 0.49;
 const MOST_CONFIDENCE = 0.99;
 const LEAST_ALTERNATE = 0.01;
 const MOST_ALTERNATES = 3;
-const RATE_ERROR_BPM = 0.8;
+const RATE_ERROR_BPM = 0.5;
 const FLAT_MV = 0.2;
 
 /** The network knows one sinus rhythm. The rate alone tells slow from normal from fast, as it does for a nurse. */
 function splitSinusByRate(chances, rateBpm) {
   const chanceOver = (limit) => 1 / (1 + Math.exp((limit - rateBpm) / RATE_ERROR_BPM));
-  const slow = 1 - chanceOver(59.5);
-  const fast = chanceOver(100.5);
+  const slow = 1 - chanceOver(60);
+  const fast = chanceOver(100);
   const {sinus} = chances;
   return {...chances, 'sinus-brady': sinus * slow, sinus: sinus * (1 - slow - fast), 'sinus-tachy': sinus * fast};
 }
@@ -45,9 +45,9 @@ export function isFlat(trace) {
   return span(smooth(trace, 8)) < FLAT_MV;
 }
 
-/** Fine VF can look flat. A trace with a lone beat may be a very slow rhythm, so it is never named for sure. */
-export function nameWithoutBeats(trace) {
-  return isFlat(trace)
+/** Fine VF can look flat. A lone beat may be a very slow rhythm, and tiny ones a poor lead, so both are uncertain. */
+export function nameWithoutBeats({trace, beats}) {
+  return isFlat(trace) && shareOf(beats, (beat) => beat.isTypical) < 0.7
     ? {label: 'asystole', confidence: 0.9, alternates: [{label: 'vf', confidence: 0.1}]}
     : {label: 'asystole', confidence: 0.4, alternates: [{label: 'avb3', confidence: 0.2}]};
 }

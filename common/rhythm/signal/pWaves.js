@@ -60,7 +60,7 @@ function halfwayBump({typical, gap, waves: {p, qrs, t}}) {
   const heights = humps(smooth(typical, P_SMOOTHING_MS), 36);
   const isHalfway = (at) => at > p.peak + 0.42 * gap && at < p.peak + 0.55 * gap;
   const isApart = (at) => at > qrs.end + P_HALF_WIDTH && (t.height < 0 || Math.abs(at - t.peak) > samplesIn(48));
-  const bumps = peaks(heights, LEAST_P_MV / 2, 60).filter((at) => isHalfway(at) && isApart(at));
+  const bumps = peaks(heights, 0.75 * LEAST_P_MV, 60).filter((at) => isHalfway(at) && isApart(at));
   return ratio(Math.max(0, ...bumps.map((at) => heights[at])), Math.abs(p.height));
 }
 

@@ -1,16 +1,16 @@
 import {bestPlace, humps, rises, samplesIn, smooth} from './filters.js';
-import {median} from './statistics.js';
+import {quantile} from './statistics.js';
 
-const FURTHEST = samplesIn(140);
 const NEAR_CENTRE = samplesIn(60);
 const SURROUNDINGS = samplesIn(300);
 const MARGIN = samplesIn(8);
 
 /** Walks from `from`, and gives the last place steeper than `steep` before the trace stays flatter for `flatMs`. */
-function lastSteep(slopes, {from, direction, steep, flatMs}) {
+function lastSteep(slopes, {from, direction, steep, flatMs, furthestMs}) {
+  const furthest = samplesIn(furthestMs);
   const flat = samplesIn(flatMs);
   let edge = from;
-  for (let at = from; Math.abs(at - edge) <= flat && Math.abs(at - from) < FURTHEST; at += direction) {
+  for (let at = from; Math.abs(at - edge) <= flat && Math.abs(at - from) < furthest; at += direction) {
     if (slopes[at] > steep) {
       edge = at;
     }
@@ -28,8 +28,8 @@ function mainStrokes(samples, centre) {
   const from = steepestNear(slopes, centre);
   const steep = 0.3 * slopes[from];
   return {
-    start: lastSteep(slopes, {from, direction: -1, steep, flatMs: 48}) + MARGIN,
-    end: lastSteep(slopes, {from, direction: 1, steep, flatMs: 56}) - MARGIN,
+    start: lastSteep(slopes, {from, direction: -1, steep, flatMs: 48, furthestMs: 140}) + MARGIN,
+    end: lastSteep(slopes, {from, direction: 1, steep, flatMs: 56, furthestMs: 140}) - MARGIN,
   };
 }
 
@@ -41,8 +41,20 @@ export function findQrs(samples, centre) {
   const bends = humps(smoothed, 12);
   const slopes = rises(smoothed, 4).map((rise, at) => Math.abs(rise) + 0.75 * Math.abs(bends[at]));
   const steepest = slopes[steepestNear(slopes, centre)];
-  const noise = median(slopes.subarray(centre - SURROUNDINGS, centre + SURROUNDINGS));
-  const toStart = {from: strokes.start, direction: -1, steep: 0.07 * steepest + 1.25 * noise + 0.002, flatMs: 12};
-  const toEnd = {from: strokes.end, direction: 1, steep: 0.02 * steepest + noise + 0.008, flatMs: 16};
+  const noise = quantile(slopes.subarray(centre - SURROUNDINGS, centre + SURROUNDINGS), 0.3);
+  const toStart = {
+    from: strokes.start,
+    direction: -1,
+    steep: 0.07 * steepest + 2 * noise + 0.002,
+    flatMs: 12,
+    furthestMs: 56,
+  };
+  const toEnd = {
+    from: strokes.end,
+    direction: 1,
+    steep: 0.02 * steepest + 1.7 * noise + 0.008,
+    flatMs: 16,
+    furthestMs: 56,
+  };
   return {start: lastSteep(slopes, toStart) - MARGIN, end: lastSteep(slopes, toEnd)};
 }

@@ -16,7 +16,7 @@ function withNothingToMeasure(rhythm) {
 export function readSignal(signal) {
   const strip = surveyStrip(signal);
   if (strip.beats.length === 0 || isFlat(strip.trace)) {
-    return withNothingToMeasure(nameWithoutBeats(strip.trace));
+    return withNothingToMeasure(nameWithoutBeats(strip));
   }
   const features = describeStrip(strip);
   const rhythm = nameRhythm(network, features);

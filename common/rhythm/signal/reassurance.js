@@ -3,13 +3,31 @@ import {hasExtraPWaves, hasFastOddRun, hasPause, hasPWaves, hasVaryingPr, isWide
 /** The labels that would stop a nurse from looking further. */
 export const REASSURING = ['sinus', 'sinus-brady', 'sinus-tachy', 'avb1', 'pvc'];
 
+/** In 2:1 block the rate is slow, and the blocked P lies halfway between the others, perhaps right on the T wave. */
+function mayHideBlockedP({rateBpm, halfwayBump, tFromHalfwayMs}) {
+  return rateBpm < 40 || (rateBpm < 55 && tFromHalfwayMs < 64) || (rateBpm < 65 && halfwayBump > 0.38);
+}
+
+/** An escape rhythm is slow, so the slow need firmer proof that the P waves drive the beats. */
+function mayBeEscapeRhythm({rateBpm, pShare, steadyPrShare, prMs}) {
+  return rateBpm < 60 && (pShare < 0.75 || steadyPrShare < 0.6 || prMs > 340);
+}
+
 function mayBeHeartBlock(features) {
-  const mayHideBlockedP = features.rateBpm < 40 || (features.rateBpm < 75 && features.halfwayBump > 0.4);
-  return mayHideBlockedP || hasExtraPWaves(features) || hasVaryingPr(features) || hasPause(features);
+  return (
+    mayBeEscapeRhythm(features) ||
+    mayHideBlockedP(features) ||
+    hasExtraPWaves(features) ||
+    hasVaryingPr(features) ||
+    hasPause(features)
+  );
 }
 
 function mayBeVt(features) {
-  return hasFastOddRun(features) || (features.rateBpm > 110 && isWide(features) && features.bulkMs > 45);
+  const {rateBpm, crispness, offBaseline, oddShare} = features;
+  const isFastAndBroad = rateBpm > 115 && (isWide(features) || crispness < 0.25);
+  const isChaotic = offBaseline > 0.38 || oddShare > 0.6;
+  return hasFastOddRun(features) || rateBpm > 165 || isFastAndBroad || isChaotic;
 }
 
 /** Whatever the network says, good news needs a P wave before the beats, and no sign of heart block or VT. */

@@ -10,7 +10,7 @@ export function isWide({qrsMs}) {
 
 /** Most beats have the same P wave at the same distance. */
 export function hasPWaves({pShare, pClarity, steadyPrShare}) {
-  return pShare >= 0.7 && pClarity >= 2 && steadyPrShare >= 0.4;
+  return pShare >= 0.6 && pClarity >= 1.5 && steadyPrShare >= 0.3;
 }
 
 /** The P waves stand so far out of the noise that one which is missing or out of place can be believed. */
@@ -27,8 +27,10 @@ export function hasExtraPWaves({extraPsPerBeat, extraPClarity, marchingShare}) {
 }
 
 /** A gap long enough to hide a dropped beat, and not the one that follows a PVC. */
-export function hasPause({ownGapRange, emptyEnd, longestGap}) {
-  return ownGapRange >= 1.55 || emptyEnd >= 1.5 || longestGap >= 1.9;
+export function hasPause({longestOwnGap, longestGapMs, emptyEnd, ownGapRange, extraPsPerBeat, pShare}) {
+  // In 3:2 block half of the gaps are long. An early beat makes gaps as uneven, but lacks the usual P wave.
+  const isGrouped = ownGapRange >= 1.55 && (extraPsPerBeat >= 0.25 || pShare === 1);
+  return longestOwnGap >= 1.5 || longestGapMs >= 2000 || emptyEnd >= 1.5 || isGrouped;
 }
 
 export function hasFastOddRun({fastOddRun}) {

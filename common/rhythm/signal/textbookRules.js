@@ -22,7 +22,8 @@ function isTwoToOneBlock(features) {
 /** The P waves march on through a pause. */
 function isDroppedBeat(features) {
   const {extraPClarity, marchingShare, psPerBeat, oddShare} = features;
-  return hasPause(features) && oddShare === 0 && extraPClarity >= 7 && marchingShare === 1 && psPerBeat < 2.1;
+  const marchesOn = extraPClarity >= 7 && marchingShare === 1 && psPerBeat > 0.8 && psPerBeat < 2.1;
+  return hasPause(features) && features.ownGapRange > 1.5 && oddShare === 0 && marchesOn;
 }
 
 function isJunctional(features) {

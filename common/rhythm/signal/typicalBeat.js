@@ -1,5 +1,5 @@
 import {bestPlace, excerpt, likeness, samplesIn, smooth} from './filters.js';
-import {best, differences, mean, median} from './statistics.js';
+import {best, clamp, differences, mean, median} from './statistics.js';
 
 const QRS_REACH = samplesIn(90);
 const MOST_SHIFT = samplesIn(32);
@@ -48,6 +48,18 @@ function medianBeat(trace, beats) {
   return new Float32Array(LENGTH).map((_, at) => median(windows.map((samples) => samples[at])));
 }
 
+/** Some PVCs are much like the patient's own beats, so an early beat must match more closely to count as typical. */
+function markTypical(beats) {
+  const gaps = differences(beats.map((beat) => beat.at));
+  const earlyGap = 0.8 * median(gaps);
+  const usualUnlikeness = 1 - median(beats.map((beat) => beat.likeness));
+  const closeMatch = clamp(1 - 5 * usualUnlikeness, SAME_SHAPE, 0.95);
+  return beats.map((beat, index) => ({
+    ...beat,
+    isTypical: beat.likeness > (gaps[index - 1] < earlyGap ? closeMatch : SAME_SHAPE),
+  }));
+}
+
 /**
  * The median of the patient's own beats, in which noise and waves that aren't tied to the QRS cancel out.
  * Each beat comes back lined up with it, with its `likeness` to it and whether it `isTypical`.
@@ -58,13 +70,11 @@ export function findTypicalBeat(trace, found) {
   const usualSwing = median(family.map((beat) => beat.swing));
   const model = best(family, (beat) => -Math.abs(beat.swing - usualSwing));
   const aligned = found.map((beat) => alignTo(model, beat, smoothed));
-  const isTypical = (beat) => beat.likeness > SAME_SHAPE;
-  const samples = medianBeat(trace, aligned.filter(isTypical));
+  const samples = medianBeat(
+    trace,
+    aligned.filter((beat) => beat.likeness > SAME_SHAPE),
+  );
   const shape = qrsAt(smooth(samples, 8), CENTRE);
-  const beats = aligned.map((beat) => ({
-    ...beat,
-    isTypical: isTypical(beat),
-    likeness: likeness(shape, qrsAt(smoothed, beat.at)),
-  }));
-  return {samples, beats};
+  const compared = aligned.map((beat) => ({...beat, likeness: likeness(shape, qrsAt(smoothed, beat.at))}));
+  return {samples, beats: markTypical(compared)};
 }

@@ -1,4 +1,4 @@
-import {HZ} from '../filters.js';
+import {HZ, msIn} from '../filters.js';
 import {differences, mean, median, quantile, shareOf} from '../statistics.js';
 
 /** How fast and how evenly the beats come. Changes are shares of the usual gap between beats. */
@@ -18,6 +18,8 @@ export function timingFeatures({trace, beats, gaps, gap}) {
     shortestGap: Math.min(...gaps) / gap,
     longestGap: Math.max(...gaps) / gap,
     ownGapRange: ownGaps.length === 0 ? 1 : Math.max(...ownGaps) / Math.min(...ownGaps),
+    longestOwnGap: ownGaps.length === 0 ? 1 : Math.max(...ownGaps) / median(ownGaps),
+    longestGapMs: msIn(Math.max(...gaps)),
     emptyEnd: Math.max(beats[0].at, trace.length - beats.at(-1).at) / Math.max(...gaps),
   };
 }
