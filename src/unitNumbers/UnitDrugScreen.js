@@ -10,6 +10,7 @@ import {Notice} from '../components/Notice.js';
 import {NumberField} from '../components/NumberField.js';
 import {SaveButton} from '../components/SaveButton.js';
 import {Screen} from '../components/Screen.js';
+import {useSnackbar} from '../components/Snackbar.js';
 import {Text} from '../components/Text.js';
 import {useForm} from '../components/useForm.js';
 import {useSaveAttempt} from '../components/useSaveAttempt.js';
@@ -27,6 +28,7 @@ export function UnitDrugScreen({route}) {
   const recordId = drugRecordId(drug.id);
   const record = useRecord('unitNumbers', recordId);
   const {unitNumbers} = useStores();
+  const showSnackbar = useSnackbar();
   const {entry, change, leave} = useForm(() => drugEntry(drug, record));
   const {values, errors} = readDrug(entry, drug);
   const {errorFor, saveButton} = useSaveAttempt(errors, save);
@@ -36,6 +38,7 @@ export function UnitDrugScreen({route}) {
 
   async function save() {
     if (await unitNumbers.merge(recordId, values)) {
+      showSnackbar(t('unitNumbers.saved', {name: drug.name}));
       leave();
     }
   }

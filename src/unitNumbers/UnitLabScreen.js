@@ -6,6 +6,7 @@ import {NumberField} from '../components/NumberField.js';
 import {SaveButton} from '../components/SaveButton.js';
 import {Screen} from '../components/Screen.js';
 import {Section} from '../components/Section.js';
+import {useSnackbar} from '../components/Snackbar.js';
 import {Text} from '../components/Text.js';
 import {useForm} from '../components/useForm.js';
 import {useSaveAttempt} from '../components/useSaveAttempt.js';
@@ -25,6 +26,7 @@ export function UnitLabScreen({route}) {
   const {analyteId, inLabor} = route.params;
   const analyte = useAnalytes()[analyteId];
   const {unitNumbers} = useStores();
+  const showSnackbar = useSnackbar();
   const {labUnits} = useSettings();
   const band = adultCritical(analyte, inLabor);
   const [unit] = useState(band?.isUnitsOwn ? unitNamed(analyte, band.unit) : preferredUnit(analyte, labUnits));
@@ -37,6 +39,7 @@ export function UnitLabScreen({route}) {
 
   async function save() {
     if (await unitNumbers.merge(recordId, {[field]: {...values, unit: unit.name}})) {
+      showSnackbar(t('unitNumbers.saved', {name}));
       leave();
     }
   }

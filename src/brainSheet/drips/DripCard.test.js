@@ -30,7 +30,7 @@ test('four taps from Home step a drip up, show the new rate and confirm it', asy
 test('until she confirms, the running rate stays on the card and on the disk', async () => {
   const phone = await openSheet();
   await tap(UP);
-  expect(screen.getByText('Not confirmed yet')).toBeOnTheScreen();
+  expect(screen.getByText('Norepinephrine: not confirmed yet')).toBeOnTheScreen();
   expect(screen.getByText('30 mL/h')).toBeOnTheScreen();
   expect((await storedSlot(phone)).drips).toEqual([NOREPINEPHRINE]);
 });

@@ -21,7 +21,7 @@ export function Proposal({drip, slot, proposal, answer, proposed, onChange, onCo
   return (
     <Column style={[styles.box, {borderColor: tones.caution.ink}]}>
       <Text role="alert" variant="label" tone="caution">
-        {t('drips.proposal.title')}
+        {t('drips.proposal.title', {drug: drip.drugName})}
       </Text>
       <Row wrap style={styles.pair}>
         {Object.entries(units).map(([field, unit]) => (

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
+import {keepUnitsAttached} from '../../../common/formatDose.js';
 import {useSnackbar} from '../../components/Snackbar.js';
 import {useUpdateSlot} from '../../patients/useSlots.js';
 import {useServices} from '../../services/useServices.js';
@@ -17,7 +18,7 @@ export function useDripActions(slot) {
     const stamp = {id: uuid(), at: clock.now()};
     const isSaved = await updateSlot((current) => edit(current, drip, stamp));
     if (isSaved) {
-      showSnackbar(t(message, {name: drip.drugName, setting: describeSetting(drip, t)}), {
+      showSnackbar(t(message, {name: drip.drugName, setting: keepUnitsAttached(describeSetting(drip, t))}), {
         onUndo: () => updateSlot((current) => restoreDrip(current, drip, slot)),
       });
     }
