@@ -30,7 +30,12 @@ function mayBeVt(features) {
   return hasFastOddRun(features) || rateBpm > 165 || isFastAndBroad || isChaotic;
 }
 
+/** Over a few beats, P waves can line up by chance. Six seconds of a slow rhythm may hold only four. */
+function hasEnoughBeats({beatCount, rateBpm}) {
+  return beatCount >= (rateBpm < 52 ? 4 : 5);
+}
+
 /** Whatever the network says, good news needs a P wave before the beats, and no sign of heart block or VT. */
 export function mayReassure(features) {
-  return hasPWaves(features) && !mayBeHeartBlock(features) && !mayBeVt(features);
+  return hasEnoughBeats(features) && hasPWaves(features) && !mayBeHeartBlock(features) && !mayBeVt(features);
 }

@@ -26,6 +26,10 @@ test.each(REASSURING)('a plain strip of %s may reassure', (rhythm) => {
   expect(reassures(rhythm)).toBe(true);
 });
 
+test('three beats are too few to reassure', () => {
+  expect(reassures('sinus', {seconds: 2.5})).toBe(false);
+});
+
 test('second-degree block never reassures', () => {
   expectNeverReassures('avb2', {rateBpm: between(65, 100), cycle: between(2, 5), prStepMs: between(0, 60)});
 });
