@@ -6,24 +6,15 @@ import {Row} from '../components/Layout.js';
 import {MenuRow} from '../components/MenuRow.js';
 import {SwipeToDelete} from '../components/SwipeToDelete.js';
 import {Text} from '../components/Text.js';
+import {NextDose} from '../medTimer/NextDose.js';
 import {patientLabel} from '../patients/patientLabel.js';
 import {useSlot} from '../patients/useSlots.js';
+import {CardLine} from './CardLine.js';
+import {YSiteBadge} from './drips/YSiteBadge.js';
 import {CriticalLabs} from './labs/CriticalLabs.js';
 import {patientSummary} from './patientDetails.js';
 import {CARD_ROWS, valueTone} from './rows/rows.js';
 import {useDeletePatient} from './useDeletePatient.js';
-
-function CardLine({rowKey, value}) {
-  const {t} = useTranslation();
-  return (
-    <Text tone="muted">
-      {t(`brainSheet.card.${rowKey}`)}{' '}
-      <Text variant={value ? 'strong' : 'body'} tone={valueTone(rowKey, value)}>
-        {value || t('common.notEntered')}
-      </Text>
-    </Text>
-  );
-}
 
 export function PatientCard({slotId}) {
   const {t} = useTranslation();
@@ -46,7 +37,7 @@ export function PatientCard({slotId}) {
             {patientSummary(slot, t)}
           </Text>
           {CARD_ROWS.map((key) => (
-            <CardLine key={key} rowKey={key} value={slot.values[key]} />
+            <CardLine key={key} slot={slot} rowKey={key} />
           ))}
           {valueTone('isolation', isolation) === 'caution' && (
             <Row>
@@ -54,6 +45,8 @@ export function PatientCard({slotId}) {
             </Row>
           )}
           <CriticalLabs slot={slot} />
+          <YSiteBadge slot={slot} />
+          <NextDose slotId={slotId} />
         </MenuRow>
       </Card>
     </SwipeToDelete>

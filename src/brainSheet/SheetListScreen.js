@@ -3,9 +3,10 @@ import {useHasAccess} from '../billing/useAccess.js';
 import {Button} from '../components/Button.js';
 import {DamagedNotice} from '../components/DamagedNotice.js';
 import {EmptyState} from '../components/EmptyState.js';
-import {Row} from '../components/Layout.js';
+import {Column, Row} from '../components/Layout.js';
 import {ListScreen} from '../components/ListScreen.js';
 import {TitleBar} from '../components/TitleBar.js';
+import {UnitNumbersNotice} from '../components/UnitNumbersNotice.js';
 import {useEndShift} from '../patients/useEndShift.js';
 import {useSlotIds} from '../patients/useSlots.js';
 import {PatientCard} from './PatientCard.js';
@@ -29,11 +30,22 @@ export function SheetListScreen({navigation}) {
         data={slotIds}
         keyExtractor={(slotId) => slotId}
         renderItem={renderCard}
-        ListHeaderComponent={<DamagedNotice kind="slots" />}
+        ListHeaderComponent={
+          <Column>
+            <DamagedNotice kind="slots" />
+            <UnitNumbersNotice />
+          </Column>
+        }
         ListEmptyComponent={<EmptyState icon="clipboard-text-outline" text={t('brainSheet.empty')} />}
         ListFooterComponent={
           slotIds.length > 0 && (
-            <Row>
+            <Row wrap>
+              <Button
+                kind="outlined"
+                icon="account-voice"
+                label={t('report.give')}
+                onPress={() => navigation.navigate('Report')}
+              />
               <Button kind="outlined" icon="exit-run" label={t('shift.end')} onPress={endShift} />
             </Row>
           )

@@ -8,20 +8,38 @@ import {EmptyState} from '../components/EmptyState.js';
 import {Screen} from '../components/Screen.js';
 import {Text} from '../components/Text.js';
 import {CredentialAlerts} from '../credentials/CredentialAlerts.js';
+import {PatientData} from '../lock/PatientData.js';
+import {useSlotIds} from '../patients/useSlots.js';
+import {CrashBoundary} from '../telemetry/CrashBoundary.js';
 import {HomeHeader} from './HomeHeader.js';
+import {ShiftBar} from './ShiftBar.js';
 import {TileGrid} from './TileGrid.js';
 import {useTiles} from './useTiles.js';
+
+// The glance brings the lab ranges with it, so it loads only once she has a patient.
+function Glance() {
+  const {ShiftGlance} = require('./glance/ShiftGlance.js');
+  return (
+    <PatientData>
+      <CrashBoundary screen="Home">
+        <ShiftGlance />
+      </CrashBoundary>
+    </PatientData>
+  );
+}
 
 export function HomeScreen({navigation}) {
   const {t} = useTranslation();
   const shownTiles = useTiles().tiles.filter((tile) => tile.visible);
+  const hasPatients = useSlotIds().length > 0;
   // Home stays mounted under every tool, so this covers the whole app.
   useEntitlementRefresh();
 
   return (
-    <Screen header={<HomeHeader />}>
+    <Screen header={<HomeHeader />} footer={hasPatients && <ShiftBar />}>
       <RunningCodeBanner />
       <AlarmBanner />
+      {hasPatients && <Glance />}
       <CredentialAlerts />
       <AccountBanner />
       {shownTiles.length > 0 ? (

@@ -2,9 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useEntitlement, useHasAccess} from '../billing/useAccess.js';
+import {isSheet} from '../brainSheet/isSheet.js';
 import {useStores} from '../storage/useStores.js';
 import {HomeTile} from './HomeTile.js';
-import {isSheet, isTileLocked} from './tileLayout.js';
+import {isTileLocked} from './tileLayout.js';
 
 const GAP = 12;
 // With less room than this at normal text size, two columns would break a title in the middle of a word.

@@ -1,5 +1,3 @@
-import {GRACE_MS} from '../../common/entitlement.js';
-
 // A layout is what we save: a list of {tileId, visible, order}. It is empty until she edits Home.
 
 function inOrder(layout) {
@@ -28,11 +26,6 @@ export function toLayout(arranged, previousLayout) {
     }
   });
   return layout.map((entry, order) => ({...entry, order}));
-}
-
-/** The free Med Timer makes bare slots. One counts as a sheet only if she has had access since it was made. */
-export function isSheet(slot, entitlement) {
-  return !slot.isBare || (Boolean(entitlement?.periodEnd) && slot.createdAt < entitlement.periodEnd + GRACE_MS);
 }
 
 /** A subscription that ends mid-shift must not lock her out of the patients that she already has. */

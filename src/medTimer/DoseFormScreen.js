@@ -9,25 +9,28 @@ import {useSnackbar} from '../components/Snackbar.js';
 import {TitleBar} from '../components/TitleBar.js';
 import {useForm} from '../components/useForm.js';
 import {useSaveAttempt} from '../components/useSaveAttempt.js';
+import {PatientBanner} from '../patients/PatientBanner.js';
 import {addSlot} from '../patients/slots.js';
-import {useFromClock} from '../services/useFromClock.js';
+import {useSlot} from '../patients/useSlots.js';
 import {useRecord, useStores} from '../storage/useStores.js';
 import {changedEntry, doseEntry, orderEntry, readDose} from './doseEntry.js';
 import {createDose} from './doses.js';
+import {AllergyLine} from './fields/AllergyLine.js';
 import {DrugField} from './fields/DrugField.js';
 import {DurationField} from './fields/DurationField.js';
 import {PatientField} from './fields/PatientField.js';
 import {TimingFields} from './fields/TimingFields.js';
-import {startOfMinute} from './schedule.js';
+import {useMinute} from './useMinute.js';
 import {useRecentOrders} from './useRecentOrders.js';
 
-/** Edits the dose `doseId`, or adds one, starting with the patient `slotId` if there is one. */
+/** Edits the dose `doseId`, or adds one: for the patient `slotId`, or else for one that she chooses. */
 export function DoseFormScreen({route}) {
   const {doseId, slotId} = route.params ?? {};
   const {t} = useTranslation();
   const stores = useStores();
+  const slot = useSlot(slotId);
   const showSnackbar = useSnackbar();
-  const now = useFromClock(startOfMinute);
+  const now = useMinute();
   const [, rememberOrder] = useRecentOrders();
   const [newSlotId] = useState(uuid);
   const [newDose] = useState(() => createDose({id: uuid(), drugName: '', slotId, createdAt: now}));
@@ -55,15 +58,16 @@ export function DoseFormScreen({route}) {
   }
 
   return (
-    <Screen footer={<SaveButton {...saveButton} />}>
+    <Screen header={slot && <PatientBanner slot={slot} />} footer={<SaveButton {...saveButton} />}>
       {doseId && <TitleBar title={t('medTimer.edit')} />}
+      {!slot && <PatientField entry={entry} newSlotId={newSlotId} onChange={change} error={errorFor('slotId')} />}
+      <AllergyLine slotId={entry.slotId} />
       <DrugField
         value={entry.drugName}
         onChange={(drugName) => change({drugName})}
         onPickOrder={(order) => change(orderEntry(order))}
         error={errorFor('drugName')}
       />
-      <PatientField entry={entry} newSlotId={newSlotId} onChange={change} error={errorFor('slotId')} />
       <TimingFields
         entry={entry}
         now={now}

@@ -4,20 +4,19 @@ import {Button} from '../components/Button.js';
 import {MessageScreen} from '../components/MessageScreen.js';
 import {Screen} from '../components/Screen.js';
 import {useForm} from '../components/useForm.js';
-import {useFromClock} from '../services/useFromClock.js';
 import {useRecord} from '../storage/useStores.js';
 import {refusalToGive} from './doseEdits.js';
 import {DoseHeading} from './DoseHeading.js';
 import {formatDuration} from './duration.js';
 import {DoseTimeField} from './fields/DoseTimeField.js';
-import {startOfMinute} from './schedule.js';
 import {useDoseActions} from './useDoseActions.js';
+import {useMinute} from './useMinute.js';
 
 const MINUTES_AGO = [5, 10, 15, 30, 45, 60];
 
 function GivenEarlierForm({dose}) {
   const {t} = useTranslation();
-  const now = useFromClock(startOfMinute);
+  const now = useMinute();
   const actions = useDoseActions(dose);
   const {entry, change, leave} = useForm({givenAt: null, refusal: null});
   const {givenAt, refusal} = entry;

@@ -21,12 +21,13 @@ function renderCard({item: dose}) {
   return <DoseCard dose={dose} />;
 }
 
-export function MedTimerScreen({navigation}) {
+/** Everyone's doses, or at first only those of the slot `filterBy`. */
+export function MedTimerScreen({navigation, route}) {
   const {t} = useTranslation();
   const slots = useSlots();
   const doses = useSteadyOrder(useDoses());
   const [recentOrders] = useRecentOrders();
-  const [chosenId, setChosenId] = useState(null);
+  const [chosenId, setChosenId] = useState(route.params?.filterBy ?? null);
   const chosen = slots.find(({id}) => id === chosenId);
   const deletePatient = useDeletePatient(chosenId);
   const endShift = useEndShift();

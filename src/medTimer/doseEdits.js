@@ -21,7 +21,7 @@ export function isEarly({dueAt, repeat}, givenAt) {
  * With several due times open, this is the latest of them, and the rest are kept as missed.
  * Counting it as the oldest would leave the drug showing as due just after she gave it.
  */
-export function give(dose, time) {
+export function give(dose, time, marks = {}) {
   const givenAt = startOfMinute(time);
   const open = openDueTimes(dose, givenAt + earlyWindowMs(dose.repeat));
   const dueAt = open.at(-1) ?? dose.dueAt;
@@ -29,7 +29,7 @@ export function give(dose, time) {
   return {
     ...dose,
     dueAt: dueTimeAfter(dueAt, dose.repeat),
-    administrations: [...dose.administrations, {givenAt, dueAt, reassessAt, reassessedAt: null}],
+    administrations: [...dose.administrations, {givenAt, dueAt, reassessAt, reassessedAt: null, ...marks}],
     notGiven: [...dose.notGiven, ...open.slice(0, -1).map((missedAt) => ({dueAt: missedAt, isSeen: false}))],
   };
 }

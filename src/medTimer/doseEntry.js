@@ -95,7 +95,7 @@ export function readDose(entry, dose, {allDoses, now}) {
   const {values, errors} = readFields({
     drugName: readDrug(
       entry,
-      allDoses.filter(({id}) => id !== dose.id),
+      allDoses.filter(({id, isDeleted}) => id !== dose.id && !isDeleted),
     ),
     slotId: entry.slotId === undefined ? {error: 'medTimer.errors.patient'} : {value: entry.slotId},
     interval: readInterval(entry),
@@ -117,5 +117,6 @@ export function readDose(entry, dose, {allDoses, now}) {
     repeat: repeats[entry.timing] ?? null,
     prnIntervalMin: isPrn ? interval : null,
   };
-  return {dose: lastGivenAt === null ? ordered : give(ordered, lastGivenAt)};
+  const isFromReport = lastGivenAt < dose.createdAt;
+  return {dose: lastGivenAt === null ? ordered : give(ordered, lastGivenAt, {isFromReport})};
 }

@@ -9,7 +9,9 @@ const NEVER = Number.MAX_SAFE_INTEGER;
  * A dose holds times and never a state, so it is right however long the app was closed.
  * - `dueAt` is the oldest due time that she hasn't dealt with, or null when there is none.
  * - `administrations` are {givenAt, dueAt, reassessAt, reassessedAt}, in the order that she logged them.
+ *   One that she was only told of has `isFromReport`.
  * - `notGiven` are {dueAt, isSeen}: due times that she skipped, or that a later dose passed over.
+ * - `isDeleted` hides a dose but keeps its record, since she still has to chart what she gave.
  */
 export function createDose(fields) {
   return {
@@ -29,7 +31,7 @@ export function createDose(fields) {
 /** A deleted patient's doses stay stored but count for nothing, so that Undo brings them back. */
 export function currentDoses(doses, slotIds) {
   const known = new Set([null, ...slotIds]);
-  return doses.filter((dose) => known.has(dose.slotId));
+  return doses.filter((dose) => known.has(dose.slotId) && !dose.isDeleted);
 }
 
 export function lastGivenAt({administrations}) {
@@ -52,6 +54,10 @@ export function missedTimes({notGiven}) {
 /** When the dose or one of its reassessments is first due. */
 function callsAt(dose) {
   return Math.min(dose.dueAt ?? NEVER, ...openReassessments(dose).map(({reassessAt}) => reassessAt));
+}
+
+export function isWaiting(dose, now) {
+  return callsAt(dose) <= now;
 }
 
 /** Null once she has dealt with whatever she snoozed. */
@@ -79,9 +85,14 @@ export function doseStatus(dose, now) {
   return {
     state: doseState(dose, now),
     dueAgainAt: openDueTimes(dose, now).slice(1).at(-1) ?? null,
-    canSnooze: callsAt(dose) <= now,
+    canSnooze: isWaiting(dose, now),
     snoozedUntil: snoozeEnd !== null && snoozeEnd > now ? snoozeEnd : null,
   };
+}
+
+/** The doses that have a due time. */
+export function soonestDueFirst(doses) {
+  return doses.filter(({dueAt}) => dueAt !== null).sort((a, b) => a.dueAt - b.dueAt);
 }
 
 /** Whatever has waited longest or comes soonest, then the PRNs as they come free, then what is done. */

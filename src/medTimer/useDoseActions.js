@@ -56,12 +56,7 @@ export function useDoseActions(dose) {
       }
     },
 
-    async remove() {
-      if (await doses.remove(dose.id)) {
-        showSnackbar(t('common.deleted', {name}), {onUndo: () => doses.put(dose)});
-      }
-    },
-
+    remove: () => edit((current) => ({...current, isDeleted: true}), t('common.deleted', {name})),
     snooze: () => edit((current) => snooze(current, clock.now()), t('medTimer.did.snooze', {minutes: SNOOZE_MIN})),
     skip: () => edit(skip, t('medTimer.did.skip', about(dose.dueAt))),
     clearMissed: () => edit(clearMissed, t('medTimer.did.clearMissed')),

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../components/Confirm.js';
 import {useSnackbar} from '../components/Snackbar.js';
 import {useStores} from '../storage/useStores.js';
+import {useCountLeftToChart} from '../toChart/useChartItems.js';
 
 // Letters start again at A only once no slot holds one, so the shift goes last.
 const ALWAYS_ERASED = ['slots', 'doses', 'recentDoses', 'shift'];
@@ -30,6 +31,7 @@ export function useEndShift() {
   const stores = useStores();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
+  const countLeftToChart = useCountLeftToChart();
 
   async function offerToEraseLeftovers() {
     const leftovers = leftoversIn(stores);
@@ -40,9 +42,11 @@ export function useEndShift() {
   }
 
   return async function endShift() {
+    const left = countLeftToChart();
+    const erases = t('shift.endText', {count: stores.slots.all().length});
     const question = {
       title: t('shift.endTitle'),
-      text: t('shift.endText', {count: stores.slots.all().length}),
+      text: left > 0 ? `${t('toChart.leftAtEnd', {count: left})}\n\n${erases}` : erases,
       confirmLabel: t('shift.end'),
     };
     if ((await confirm(question)) && (await eraseShift(stores))) {

@@ -1,1 +1,8 @@
-export const reportScreens = [];
+export const reportScreens = [
+  {
+    name: 'Report',
+    title: 'report.title',
+    load: () => require('./ReportScreen.js').ReportScreen,
+    needs: ['slots', 'doses'],
+  },
+];

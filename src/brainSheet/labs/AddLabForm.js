@@ -40,7 +40,7 @@ export function AddLabForm({slot, analyte, drawn, onChangeDrawn, onAdded, onCanc
     if (!result || error) {
       return;
     }
-    const lab = {id, analyteId: analyte.id, ...result, takenAt};
+    const lab = {id, analyteId: analyte.id, ...result, takenAt, enteredAt: clock.now()};
     if (await updateSlot(({labs}) => ({labs: [...labs.filter((other) => other.id !== id), lab]}))) {
       onAdded(id);
     }

@@ -4,6 +4,7 @@ import {MINUTE_MS} from '../../../common/time.js';
 import {Column} from '../../components/Layout.js';
 import {Text} from '../../components/Text.js';
 import {missingDetailNotice} from '../../labs/limits.js';
+import {UnitLimitsNote} from '../../labs/UnitLimitsNote.js';
 import {useAnalytes} from '../../labs/useAnalytes.js';
 import {useNow} from '../../services/useNow.js';
 import {hasSameLabs, latestLabs} from './labHistory.js';
@@ -26,6 +27,7 @@ function LatestResults({slot}) {
           {t(notice)}
         </Text>
       )}
+      <UnitLimitsNote slot={slot} />
     </Column>
   );
 }

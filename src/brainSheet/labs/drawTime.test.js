@@ -1,5 +1,5 @@
-import {inEachTimeZone} from '../../../test/timeZones.js';
 import {MINUTE_MS} from '../../../common/time.js';
+import {inEachTimeZone} from '../../../test/timeZones.js';
 import {DRAWN_NOW, drawTime} from './drawTime.js';
 
 function at(time) {

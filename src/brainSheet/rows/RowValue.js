@@ -3,7 +3,6 @@ import {formatWeight} from '../../../common/formatDose.js';
 import {Text} from '../../components/Text.js';
 import {useSlot} from '../../patients/useSlots.js';
 import {useSelection} from '../../storage/useStores.js';
-import {DripLines} from '../drips/DripLines.js';
 import {LabLines} from '../labs/LabLines.js';
 import {valueTone} from './rows.js';
 
@@ -34,9 +33,11 @@ function Labs({slotId}) {
   return slot.labs.length === 0 ? <NotEntered /> : <LabLines slot={slot} />;
 }
 
+// Their live cards are at the top of the sheet.
 function Drips({slotId}) {
-  const slot = useSlot(slotId);
-  return slot.drips.length === 0 ? <NotEntered /> : <DripLines slot={slot} />;
+  const {t} = useTranslation();
+  const count = useSlot(slotId).drips.length;
+  return count === 0 ? <NotEntered /> : <Text variant="strong">{t('brainSheet.dripCount', {count})}</Text>;
 }
 
 const VALUES = {text: WrittenValue, pick: WrittenValue, weight: Weight, lab: Labs, drip: Drips};

@@ -7,13 +7,17 @@ import {Screen} from '../../components/Screen.js';
 import {useLeaveGuard} from '../../components/useLeaveGuard.js';
 import {PatientBanner} from '../../patients/PatientBanner.js';
 import {useSlot, useUpdateSlot} from '../../patients/useSlots.js';
+import {useServices} from '../../services/useServices.js';
+import {withRowEdit} from './rowChanges.js';
 
 /** Saves each tap and keystroke, as paper would: she may be called away in the middle of a sentence. */
 export function RowValueScreen({route}) {
   const {t} = useTranslation();
+  const {clock} = useServices();
   const {slotId, rowKey} = route.params;
   const slot = useSlot(slotId);
   const updateSlot = useUpdateSlot(slotId);
+  const row = slot.rows.find(({key}) => key === rowKey);
   const saved = slot.values[rowKey] ?? '';
   const [original] = useState(saved);
   const [value, setValue] = useState(saved);
@@ -22,7 +26,9 @@ export function RowValueScreen({route}) {
 
   function save(text) {
     setValue(text);
-    return updateSlot(({values}) => ({values: {...values, [rowKey]: text.trim()}}));
+    return updateSlot((current) =>
+      withRowEdit(current, row, {values: {...current.values, [rowKey]: text.trim()}}, clock.now()),
+    );
   }
 
   function replaceWith(text) {
@@ -39,13 +45,7 @@ export function RowValueScreen({route}) {
 
   return (
     <Screen header={<PatientBanner slot={slot} />} footer={<Button label={t('common.done')} onPress={finish} />}>
-      <FormField
-        key={timesReplaced}
-        field={slot.rows.find((row) => row.key === rowKey)}
-        value={value}
-        onChange={save}
-        autoFocus
-      />
+      <FormField key={timesReplaced} field={row} value={value} onChange={save} autoFocus />
       <Row wrap>
         {value !== '' && <Button kind="text" icon="eraser" label={t('common.clear')} onPress={() => replaceWith('')} />}
         {original !== '' && value !== original && (

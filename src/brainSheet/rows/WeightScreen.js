@@ -6,10 +6,13 @@ import {useForm} from '../../components/useForm.js';
 import {WeightField} from '../../components/WeightField.js';
 import {PatientBanner} from '../../patients/PatientBanner.js';
 import {useSlot, useUpdateSlot} from '../../patients/useSlots.js';
+import {useServices} from '../../services/useServices.js';
 import {useSettings} from '../../storage/useSettings.js';
+import {withRowEdit} from './rowChanges.js';
 
 export function WeightScreen({route}) {
   const {t} = useTranslation();
+  const {clock} = useServices();
   const {weightUnit} = useSettings();
   const slot = useSlot(route.params.slotId);
   const updateSlot = useUpdateSlot(slot.id);
@@ -18,7 +21,8 @@ export function WeightScreen({route}) {
   const canSave = !error || error === 'number.empty';
 
   async function save() {
-    if (await updateSlot(() => ({weightKg}))) {
+    const row = {key: route.params.rowKey, kind: 'weight'};
+    if (await updateSlot((current) => withRowEdit(current, row, {weightKg}, clock.now()))) {
       leave();
     }
   }

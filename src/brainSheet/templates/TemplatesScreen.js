@@ -1,12 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton.js';
+import {Row} from '../../components/Layout.js';
 import {ListCard} from '../../components/ListCard.js';
 import {ListRow} from '../../components/ListRow.js';
 import {Notice} from '../../components/Notice.js';
 import {Screen} from '../../components/Screen.js';
 import {Section} from '../../components/Section.js';
 import {useSnackbar} from '../../components/Snackbar.js';
+import {Text} from '../../components/Text.js';
+import {useShare} from '../../components/useShare.js';
 import {useStores} from '../../storage/useStores.js';
+import {blankPage} from './blankPage.js';
 import {BUILT_IN_TEMPLATES} from './templates.js';
 import {useTemplates} from './useTemplates.js';
 
@@ -14,6 +18,7 @@ function TemplateRow({template}) {
   const {t} = useTranslation();
   const {templates} = useStores();
   const showSnackbar = useSnackbar();
+  const {sharePdf} = useShare();
   const {id, name, shiftType, rows, builtIn} = template;
 
   async function deleteTemplate() {
@@ -30,9 +35,16 @@ function TemplateRow({template}) {
         count: rows.length,
       })}
       end={
-        !builtIn && (
-          <IconButton icon="delete-outline" label={t('common.deleteNamed', {name})} onPress={deleteTemplate} />
-        )
+        <Row gap={0}>
+          {!builtIn && (
+            <IconButton icon="delete-outline" label={t('common.deleteNamed', {name})} onPress={deleteTemplate} />
+          )}
+          <IconButton
+            icon="printer-outline"
+            label={t('brainSheet.blank.print', {name})}
+            onPress={() => sharePdf({name: 'brain-sheet', html: blankPage(template, t)})}
+          />
+        </Row>
       }
     />
   );
@@ -53,6 +65,7 @@ export function TemplatesScreen() {
   const own = useTemplates().filter((template) => !template.builtIn);
   return (
     <Screen>
+      <Text tone="muted">{t('brainSheet.blank.hint')}</Text>
       <Section title={t('brainSheet.templates.yours')}>
         {own.length > 0 ? <TemplateList templates={own} /> : <Notice text={t('brainSheet.templates.empty')} />}
       </Section>

@@ -1,0 +1,22 @@
+import {Column} from '../components/Layout.js';
+import {useDosesOf} from '../medTimer/useDoses.js';
+import {CardLine} from './CardLine.js';
+import {CriticalLabs} from './labs/CriticalLabs.js';
+import {CARD_ROWS} from './rows/rows.js';
+
+/** What she mustn't have to scroll for. */
+export function SheetFlags({slot}) {
+  const areRowsPushedDown = useDosesOf(slot.id).length > 0 || slot.drips.length > 0;
+  return (
+    <>
+      {areRowsPushedDown && (
+        <Column gap={0}>
+          {CARD_ROWS.map((key) => (
+            <CardLine key={key} slot={slot} rowKey={key} />
+          ))}
+        </Column>
+      )}
+      <CriticalLabs slot={slot} />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useEntitlement} from '../billing/useAccess.js';
+import {isSheet} from '../brainSheet/isSheet.js';
+import {ActionBar} from '../components/ActionBar.js';
+import {useSelection} from '../storage/useStores.js';
+
+/** Pinned under Home during a shift, when the glance may push the Code Cards tile out of sight. */
+export function ShiftBar() {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const entitlement = useEntitlement();
+  const hasSheets = useSelection('slots', (slots) => Object.values(slots).some((slot) => isSheet(slot, entitlement)));
+  const action = (icon, label, screen) => ({icon, label, onPress: () => navigate(screen)});
+
+  return (
+    <ActionBar
+      actions={[
+        action('heart-flash', t('home.codeCards'), 'CodeCards'),
+        hasSheets && action('format-list-checks', t('toChart.title'), 'ToChartPatients'),
+        hasSheets && action('account-voice', t('report.give'), 'Report'),
+      ]}
+    />
+  );
+}
