@@ -1,6 +1,6 @@
 import {useImperativeHandle} from 'react';
 import {StyleSheet} from 'react-native';
-import {Camera, CommonResolutions, useCameraDevice, usePhotoOutput} from 'react-native-vision-camera';
+import {Camera, CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
 import {toPhoto} from './toPhoto.js';
 
 const OUTPUT = {targetResolution: CommonResolutions.QHD_4_3, containerFormat: 'jpeg'};
@@ -8,7 +8,6 @@ const OUTPUT = {targetResolution: CommonResolutions.QHD_4_3, containerFormat: 'j
 const UNOBTRUSIVE = {flashMode: 'off', enableShutterSound: false};
 
 export function BackCamera({ref, isActive, onReady, onError}) {
-  const device = useCameraDevice('back');
   const output = usePhotoOutput(OUTPUT);
 
   // The capture stays in memory, so there is no file to delete.
@@ -23,13 +22,11 @@ export function BackCamera({ref, isActive, onReady, onError}) {
 
   useImperativeHandle(ref, () => ({takePhoto}));
 
-  if (!device) {
-    return null;
-  }
   return (
     <Camera
       style={StyleSheet.absoluteFill}
-      device={device}
+      // On a phone that has none, this ends in `onError`.
+      device="back"
       outputs={[output]}
       isActive={isActive}
       // Held flat over a desk, a phone can't tell which way is up. The photo is taken as the screen shows it.

@@ -5,12 +5,12 @@ import {launchImageLibrary} from 'react-native-image-picker';
 import {Images} from 'react-native-nitro-image';
 import {BEST_LONG_SIDE} from '../../common/rhythm/analyze.js';
 import {exifTurn} from './exifTurn.js';
+import {deleteIfCopy} from './pickerCopies.js';
 import {toPhoto} from './toPhoto.js';
 
 // Both limits and a quality under 1 make the picker encode the picture again, which turns HEIC into JPEG.
 const ONE_PHOTO = {mediaType: 'photo', maxWidth: BEST_LONG_SIDE, maxHeight: BEST_LONG_SIDE, quality: 0.9};
 const HEADER_BYTES = 128 * 1024;
-const ANDROID_COPY_PREFIX = '/rn_image_picker_lib_temp_';
 
 // Android's decoder ignores EXIF.
 async function standUpright(image, path) {
@@ -18,11 +18,6 @@ async function standUpright(image, path) {
   const {isMirrored, degrees} = exifTurn(Buffer.from(fileStart, 'base64'));
   const unmirrored = isMirrored ? await image.mirrorHorizontallyAsync() : image;
   return degrees === 0 ? unmirrored : unmirrored.rotateAsync(degrees);
-}
-
-// On Android a file manager can hand over her own file, which isn't ours to delete.
-function isPickersCopy(path) {
-  return Platform.OS === 'ios' || path.includes(ANDROID_COPY_PREFIX);
 }
 
 export async function pickPhoto() {
@@ -38,8 +33,6 @@ export async function pickPhoto() {
     const image = await Images.loadFromFileAsync(path);
     return await toPhoto(Platform.OS === 'android' ? await standUpright(image, path) : image);
   } finally {
-    if (isPickersCopy(path)) {
-      await FileSystem.unlink(path);
-    }
+    await deleteIfCopy(path);
   }
 }

@@ -1,14 +1,22 @@
+import {basename, dirname} from 'node:path';
+import {waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {FileSystem} from 'react-native-file-access';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {Images} from 'react-native-nitro-image';
+import {createPhotos} from './photos.js';
 import {pickPhoto} from './pickPhoto.js';
 
-jest.mock('react-native-file-access', () => ({FileSystem: {}}));
+jest.mock('react-native-file-access', () => ({
+  Dirs: {CacheDir: '/cache', DocumentDir: '/app/Documents'},
+  FileSystem: {},
+  Util: require('node:path').posix,
+}));
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 jest.mock('react-native-nitro-image', () => ({Images: {}}));
 
 const COPY = '/cache/rn_image_picker_lib_temp_1.jpg';
+const IOS_COPY = '/app/tmp/0B7E5D1C-3F2A-4C6B-9E8D-1A2B3C4D5E6F.jpg';
 const JFIF = 'ffd8' + 'ffe000104a46494600010100000100010000';
 const EXIF = 'ffe10022' + '457869660000';
 const BIG_ENDIAN_6 = '4d4d002a00000008' + '0001' + '011200030000000100060000' + '00000000';
@@ -62,14 +70,24 @@ test('the picker’s copy is deleted as soon as it is loaded', async () => {
 });
 
 test('the picker’s copy is deleted even if it can’t be loaded', async () => {
-  galleryOn('ios');
+  galleryOn('ios', {path: IOS_COPY});
   Images.loadFromFileAsync = () => Promise.reject(new Error('Failed to read image'));
   await expect(pickPhoto()).rejects.toThrow('Failed to read image');
-  expect(FileSystem.unlink).toHaveBeenCalledWith(COPY);
+  expect(FileSystem.unlink).toHaveBeenCalledWith(IOS_COPY);
 });
 
 test('her own file is never deleted', async () => {
   galleryOn('android', {path: '/storage/emulated/0/DCIM/strip.jpg'});
   await pickPhoto();
   expect(FileSystem.unlink).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['android', COPY],
+  ['ios', IOS_COPY],
+])('on %s, launch deletes a copy that was left behind, and nothing beside it', async (os, copy) => {
+  galleryOn(os);
+  FileSystem.ls = async (folder) => (folder === dirname(copy) ? ['ce-log.pdf', basename(copy)] : []);
+  createPhotos();
+  await waitFor(() => expect(FileSystem.unlink.mock.calls).toEqual([[copy]]));
 });
