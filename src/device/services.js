@@ -1,4 +1,3 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {storeBilling} from '../billing/storeBilling.js';
 import {createCamera} from './camera.js';
@@ -14,12 +13,12 @@ import {createPasskeys} from './passkeys.js';
 import {createPhotos} from './photos.js';
 import {createRhythmModel} from './rhythmModel.js';
 import {createSharing} from './sharing.js';
+import {createStorage} from './storage.js';
 
 export function createDeviceServices() {
   return {
     clock: {now: () => Date.now()},
-    // A named store is SQLite, with atomic batches. The library's default export is neither.
-    storage: createAsyncStorage('penlight'),
+    storage: createStorage(),
     secrets: keychainSecrets,
     billing: storeBilling,
     network: createNetwork(),
