@@ -1,4 +1,4 @@
-import {configureFonts, MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+import {configureFonts, DefaultTheme} from 'react-native-paper';
 
 // Each weight is a font file of its own. Asking for a fontWeight as well makes Android fall back to its own font.
 const REGULAR = {fontFamily: 'AtkinsonHyperlegibleNext-Regular', fontWeight: 'normal'};
@@ -18,6 +18,7 @@ const TYPE = {
 
 // A tone is an ink, and the ground that sets it off. Red is kept for what is clinically critical.
 const LIGHT = {
+  dark: false,
   background: '#ffffff',
   onAction: '#ffffff',
   outline: '#768684',
@@ -33,6 +34,7 @@ const LIGHT = {
 };
 
 const DARK = {
+  dark: true,
   background: '#0e1514',
   onAction: '#002f30',
   outline: '#758684',
@@ -47,15 +49,17 @@ const DARK = {
   },
 };
 
-function buildTheme(paperTheme, {background, onAction, outline, hairline, tones}) {
+// Both themes start from Paper's default. Importing MD3DarkTheme would put all of Paper into the bundle.
+function buildTheme({dark, background, onAction, outline, hairline, tones}) {
   return {
-    ...paperTheme,
+    ...DefaultTheme,
+    dark,
     type: TYPE,
     tones,
     shadows: {card: '0 2px 6px rgba(0, 30, 30, 0.08)', floating: '0 4px 12px rgba(0, 0, 0, 0.28)'},
     fonts: configureFonts({config: {...REGULAR, letterSpacing: 0}}),
     colors: {
-      ...paperTheme.colors,
+      ...DefaultTheme.colors,
       primary: tones.action.ink,
       onPrimary: onAction,
       background,
@@ -73,7 +77,7 @@ function buildTheme(paperTheme, {background, onAction, outline, hairline, tones}
       backdrop: 'rgba(0, 10, 10, 0.6)',
     },
     navigation: {
-      dark: paperTheme.dark,
+      dark,
       fonts: {regular: REGULAR, medium: SEMIBOLD, bold: BOLD, heavy: BOLD},
       colors: {
         primary: tones.action.ink,
@@ -87,5 +91,5 @@ function buildTheme(paperTheme, {background, onAction, outline, hairline, tones}
   };
 }
 
-export const lightTheme = buildTheme(MD3LightTheme, LIGHT);
-export const darkTheme = buildTheme(MD3DarkTheme, DARK);
+export const lightTheme = buildTheme(LIGHT);
+export const darkTheme = buildTheme(DARK);
