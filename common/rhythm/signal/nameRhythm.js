@@ -34,7 +34,7 @@ export function nameRhythm(network, features) {
   const learned = Object.entries(chances).map(([label, confidence]) => ({label, confidence}));
   const byRule = textbookRhythm(features);
   const [first, ...others] = (byRule ? favour(learned, byRule) : learned).sort((a, b) => b.confidence - a.confidence);
-  const limit = REASSURING.includes(first.label) && !mayReassure(features) ? UNCERTAIN : MOST_CONFIDENCE;
+  const limit = REASSURING.includes(first.label) && !mayReassure(first.label, features) ? UNCERTAIN : MOST_CONFIDENCE;
   const limited = ({label, confidence}) => ({label, confidence: Math.min(limit, Math.round(100 * confidence) / 100)});
   const alternates = others.filter((other) => other.confidence >= LEAST_ALTERNATE).slice(0, MOST_ALTERNATES);
   return {...limited(first), alternates: alternates.map(limited)};

@@ -13,8 +13,14 @@ function mayBeEscapeRhythm({rateBpm, pShare, steadyPrShare, prMs}) {
   return rateBpm < 60 && (pShare < 0.75 || steadyPrShare < 0.6 || prMs > 340);
 }
 
+/** Where a slow rhythm has spare P waves, what looks like a PVC may be one more of them. */
+function mayCountPAsBeat({rateBpm, extraPsPerBeat, oddShare}) {
+  return rateBpm < 60 && oddShare > 0 && extraPsPerBeat >= 0.35;
+}
+
 function mayBeHeartBlock(features) {
   return (
+    mayCountPAsBeat(features) ||
     mayBeEscapeRhythm(features) ||
     mayHideBlockedP(features) ||
     hasExtraPWaves(features) ||
@@ -24,18 +30,19 @@ function mayBeHeartBlock(features) {
 }
 
 function mayBeVt(features) {
-  const {rateBpm, crispness, offBaseline, oddShare} = features;
+  const {rateBpm, crispness, offBaseline} = features;
   const isFastAndBroad = rateBpm > 115 && (isWide(features) || crispness < 0.25);
-  const isChaotic = offBaseline > 0.38 || oddShare > 0.6;
-  return hasFastOddRun(features) || rateBpm > 165 || isFastAndBroad || isChaotic;
+  return hasFastOddRun(features) || rateBpm > 165 || isFastAndBroad || offBaseline > 0.38;
 }
 
-/** Over a few beats, P waves can line up by chance. Six seconds of a slow rhythm may hold only four. */
+/** Over a few beats, P waves can line up by chance, and a dropped beat can be just off the strip. */
 function hasEnoughBeats({beatCount, rateBpm}) {
-  return beatCount >= (rateBpm < 52 ? 4 : 5);
+  return beatCount >= 4 && (beatCount * 60) / rateBpm >= 4.4;
 }
 
 /** Whatever the network says, good news needs a P wave before the beats, and no sign of heart block or VT. */
-export function mayReassure(features) {
-  return hasEnoughBeats(features) && hasPWaves(features) && !mayBeHeartBlock(features) && !mayBeVt(features);
+export function mayReassure(label, features) {
+  const explainsTheBeats = features.oddShare <= (label === 'pvc' ? 0.6 : 0.35);
+  const hasProof = explainsTheBeats && hasEnoughBeats(features) && hasPWaves(features);
+  return hasProof && !mayBeHeartBlock(features) && !mayBeVt(features);
 }
