@@ -12,9 +12,12 @@ import {useSlot} from '../patients/useSlots.js';
 import {CardLine} from './CardLine.js';
 import {YSiteBadge} from './drips/YSiteBadge.js';
 import {CriticalLabs} from './labs/CriticalLabs.js';
+import {memoWhileTyping} from './memoWhileTyping.js';
 import {patientSummary} from './patientDetails.js';
 import {CARD_ROWS, valueTone} from './rows/rows.js';
 import {useDeletePatient} from './useDeletePatient.js';
+
+const SteadyYSiteBadge = memoWhileTyping(YSiteBadge);
 
 export function PatientCard({slotId}) {
   const {t} = useTranslation();
@@ -45,7 +48,7 @@ export function PatientCard({slotId}) {
             </Row>
           )}
           <CriticalLabs slot={slot} />
-          <YSiteBadge slot={slot} />
+          <SteadyYSiteBadge slot={slot} />
           <NextDose slotId={slotId} />
         </MenuRow>
       </Card>

@@ -10,10 +10,13 @@ import {SheetDoses} from '../medTimer/SheetDoses.js';
 import {PatientBanner} from '../patients/PatientBanner.js';
 import {useSlot} from '../patients/useSlots.js';
 import {DripCards} from './drips/DripCards.js';
+import {memoWhileTyping} from './memoWhileTyping.js';
 import {SheetRows} from './rows/SheetRows.js';
 import {SheetBar} from './SheetBar.js';
 import {SheetFlags} from './SheetFlags.js';
 import {SheetLinks} from './SheetLinks.js';
+
+const SteadyDripCards = memoWhileTyping(DripCards);
 
 /** One patient: what she works with all shift, then the template's rows. `doseId` is a dose that she came to give. */
 export function SheetScreen({navigation, route}) {
@@ -40,7 +43,7 @@ export function SheetScreen({navigation, route}) {
       <SheetDoses slotId={slotId} doseId={doseId} />
       {slot.drips.length > 0 && (
         <Section title={t('brainSheet.runningDrips')}>
-          <DripCards slot={slot} />
+          <SteadyDripCards slot={slot} />
         </Section>
       )}
       <SheetLinks slot={slot} />

@@ -1,5 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {Text} from 'react-native';
 import {chooseFromMenu, findControl, openApp, relaunch, tap, type} from '../../test/app.js';
+import {testDose} from '../../test/doses.js';
+import {testDrip} from '../../test/drips.js';
 import {testSlot} from '../../test/patients.js';
 import {BUILT_IN_TEMPLATES} from './templates/templates.js';
 
@@ -116,4 +119,16 @@ test('a removed standard row can be brought back', async () => {
   await chooseFromMenu('Actions for Drips', 'Remove');
   await tap('Add a row', 'Drips');
   expect(screen.getByLabelText('Actions for Drips')).toBeOnTheScreen();
+});
+
+test('typing in a row redraws no dose or drip, here or on the screens behind', async () => {
+  const drips = [testDrip('norepinephrine', 0.1), testDrip('propofol', 20)];
+  await openApp({slots: [testSlot({drips})], doses: [testDose()]});
+  await tap('Brain Sheets', 'Patient A', 'Notes');
+  const draws = jest.spyOn(Text.prototype, 'render');
+  await type('Notes', 'Call family');
+  const drawn = draws.mock.contexts.map(({props}) => props.children).join();
+  draws.mockRestore();
+  expect(drawn).toContain('Call family');
+  expect(drawn).not.toMatch(/cefepime|Propofol|Y-site/);
 });

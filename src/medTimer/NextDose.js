@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../components/Badge.js';
 import {Row} from '../components/Layout.js';
@@ -17,7 +18,7 @@ function DoseBadge({dose, othersDueThen}) {
   );
 }
 
-export function NextDose({slotId}) {
+export const NextDose = memo(function NextDose({slotId}) {
   const [next, ...later] = soonestDueFirst(useDosesOf(slotId));
   return next && <DoseBadge dose={next} othersDueThen={later.filter(({dueAt}) => dueAt === next.dueAt).length} />;
-}
+});
