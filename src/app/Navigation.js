@@ -5,26 +5,17 @@ import {useTheme} from 'react-native-paper';
 import {useAccount} from '../account/useAccount.js';
 import {AlarmKeeper} from '../alarms/AlarmKeeper.js';
 import {PaidGate} from '../billing/PaidGate.js';
-import {IconButton} from '../components/IconButton.js';
 import {StorageGate} from '../components/StorageGate.js';
 import {LockGate} from '../lock/LockGate.js';
 import {useIsOnboarded} from '../onboarding/useOnboarding.js';
 import {SlotGate} from '../patients/SlotGate.js';
 import {CrashBoundary} from '../telemetry/CrashBoundary.js';
 import {SCREENS} from './screens.js';
+import {stackOptions} from './stackOptions.js';
 
 const Stack = createStackNavigator();
 // Not the code logs: Code Cards are never locked.
 const LOCKED_KINDS = ['slots', 'noteDrafts', 'carePlans'];
-
-function BackButton({onPress}) {
-  const {t} = useTranslation();
-  return <IconButton icon="arrow-left" label={t('common.goBack')} onPress={onPress} />;
-}
-
-function renderBackButton({canGoBack, onPress}) {
-  return canGoBack ? <BackButton onPress={onPress} /> : null;
-}
 
 function guardScreen({route, children}) {
   const {needs = [], paid} = SCREENS.find((screen) => screen.name === route.name);
@@ -54,14 +45,7 @@ export function Navigation() {
       <Stack.Navigator
         initialRouteName={isOnboarded ? 'Home' : 'Onboarding'}
         screenLayout={guardScreen}
-        screenOptions={{
-          cardStyle: {flex: 1},
-          headerMode: 'screen',
-          headerLeft: renderBackButton,
-          headerShadowVisible: false,
-          headerTitleAlign: 'left',
-          headerTitleStyle: theme.type.title,
-        }}
+        screenOptions={stackOptions(theme)}
       >
         {SCREENS.map(({name, title, load, options}) => (
           <Stack.Screen key={name} name={name} getComponent={load} options={{title: t(title), ...options}} />

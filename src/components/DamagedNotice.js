@@ -6,6 +6,15 @@ import {Notice} from './Notice.js';
 /** Says so when a list is missing records that couldn't be read. */
 export function DamagedNotice({kind}) {
   const {t} = useTranslation();
-  const count = useStore(useStores()[kind], (state) => state.damagedCount);
-  return count > 0 && <Notice tone="caution" text={t('storage.damaged', {count})} />;
+  const store = useStores()[kind];
+  const count = useStore(store, (state) => state.damagedCount);
+  return (
+    count > 0 && (
+      <Notice
+        tone="caution"
+        text={t('storage.damaged', {count})}
+        action={{label: t('storage.removeDamaged'), onPress: store.removeDamaged}}
+      />
+    )
+  );
 }
