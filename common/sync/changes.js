@@ -10,7 +10,7 @@ function changeSchemaFor([kind, {schema}]) {
     kind: z.literal(kind),
     id: idSchema,
     record: schema.nullable(),
-    revision: z.int32().min(0),
+    revision: z.int().min(0),
     writerId: z.uuid(),
     editCount: editNumber,
     changedFields: z.partialRecord(schema.keyof(), editNumber),

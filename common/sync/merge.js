@@ -35,6 +35,10 @@ export function mergeChange(stored, change) {
   if (editCount <= editsTaken) {
     return stored;
   }
+  // The phone holds a later version than the account does, so a restore from backup lost it.
+  if (revision > stored.revision) {
+    return keep(record);
+  }
   if (!stored.record) {
     const knewOfDeletion = revision === stored.revision || writers.at(-1).writerId === writerId;
     return record && (knewOfDeletion || isFirstMeeting) ? keep(record) : stored;

@@ -4,7 +4,7 @@ import {useApi} from './useApi.js';
 const FIRST_PAUSE_MS = 100;
 const LONGEST_PAUSE_MS = 1000;
 const MOST_POLLS = 180;
-// A lift or a stairwell shouldn't cost her a job that is nearly done.
+// An elevator or a stairwell shouldn't cost her a job that is nearly done.
 const MOST_MISSED_POLLS = 3;
 
 function pause(poll) {

@@ -3,6 +3,10 @@ import {createShelf} from './shelf.js';
 const OWNERS = 'shelfOwners';
 const BEFORE_SIGN_IN = {number: 0, turn: 0};
 
+function isOwnerNote({email, number, turn}) {
+  return Boolean(email) && number >= 0 && turn > 0;
+}
+
 /**
  * Each account that signs in on this phone has its own shelf, so one's records can't be sent to another.
  * The first takes over what she saved before signing in, and signing out leaves the shelf in use.
@@ -12,9 +16,9 @@ export function createAccountShelves(storage) {
   let reading = null;
 
   async function readOwners() {
-    const {values: owners, damagedCount} = await shelfAt(0).read(OWNERS);
+    const {values: owners, damagedIds} = await shelfAt(0).read(OWNERS, isOwnerNote);
     const latest = owners.reduce((a, b) => (a.turn > b.turn ? a : b), BEFORE_SIGN_IN);
-    return {owners, latest, unusedNumber: owners.length + damagedCount};
+    return {owners, latest, unusedNumber: owners.length + damagedIds.length};
   }
 
   return {
@@ -23,7 +27,8 @@ export function createAccountShelves(storage) {
       reading ??= readOwners().finally(() => {
         reading = null;
       });
-      return shelfAt((await reading).latest.number);
+      const {number, email} = (await reading).latest;
+      return {...shelfAt(number), owner: email};
     },
 
     /** One write, so a switch is never half done. Resolves to whether another account's shelf was in use. */

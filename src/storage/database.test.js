@@ -111,3 +111,16 @@ test('a record from a newer version is left untouched', async () => {
   expect(slots.getState().status).toBe('tooNew');
   expect(phone.storage.texts).toEqual(before);
 });
+
+test.each(['null', '7', '{}', '{"version":1,"id":"b"}'])('a value of %s counts as one damaged record', async (text) => {
+  const phone = newPhone();
+  phone.storage.texts.set('plain/templates/b', text);
+  expect((await open(phone)).templates.getState()).toEqual({status: 'ready', records: {}, damagedCount: 1});
+});
+
+test('removing the damaged records keeps the sound ones', async () => {
+  const phone = await phoneWithPatient();
+  phone.storage.texts.set('vault/slots/b', 'damaged');
+  await (await open(phone)).slots.removeDamaged();
+  expect((await open(phone)).slots.getState()).toEqual({status: 'ready', records: {a: PATIENT}, damagedCount: 0});
+});

@@ -1,5 +1,5 @@
 import {createStore} from 'zustand';
-import {fromStored, toStored} from './format.js';
+import {fromStored, isStoredEntry, toStored} from './format.js';
 import {StorageError} from './StorageError.js';
 
 function byId(entries, toValue) {
@@ -13,6 +13,7 @@ function byId(entries, toValue) {
 export function createEntryStore({kind, findShelf, migrations = []}) {
   const state = createStore(() => ({status: 'loading', records: {}, damagedCount: 0}));
   let entries = new Map();
+  let damagedIds = new Set();
   let shelf = null;
   let lastTurn = Promise.resolve();
 
@@ -21,7 +22,7 @@ export function createEntryStore({kind, findShelf, migrations = []}) {
 
   function publish(changes) {
     const living = all().filter(({record}) => record);
-    state.setState({records: byId(living, ({record}) => record), ...changes});
+    state.setState({records: byId(living, ({record}) => record), damagedCount: damagedIds.size, ...changes});
   }
 
   // One job at a time, so that each edit builds on the one before it.
@@ -33,9 +34,10 @@ export function createEntryStore({kind, findShelf, migrations = []}) {
   async function read() {
     try {
       shelf = await findShelf();
-      const {values, damagedCount} = await shelf.read(kind);
-      entries = new Map(values.map((stored) => fromStored(stored, migrations)).map((entry) => [entry.id, entry]));
-      publish({status: 'ready', damagedCount});
+      const found = await shelf.read(kind, (stored) => isStoredEntry(stored, migrations));
+      entries = new Map(found.values.map((stored) => [stored.id, fromStored(stored, migrations)]));
+      damagedIds = new Set(found.damagedIds);
+      publish({status: 'ready'});
     } catch (error) {
       state.setState({status: error instanceof StorageError ? error.status : 'unreadable'});
     }
@@ -63,23 +65,41 @@ export function createEntryStore({kind, findShelf, migrations = []}) {
         kind,
         byId(written, (entry) => toStored(entry, migrations)),
       );
-      written.forEach((entry) => entries.set(entry.id, entry));
+      for (const entry of written) {
+        entries.set(entry.id, entry);
+        damagedIds.delete(entry.id);
+      }
       publish();
     }
   }
 
   async function erase(ids) {
     await shelf.remove(kind, ids);
-    ids.forEach((id) => entries.delete(id));
+    for (const id of ids) {
+      entries.delete(id);
+      damagedIds.delete(id);
+    }
     publish();
   }
 
   async function eraseAll() {
     await shelf.clear(kind);
     entries.clear();
-    publish({damagedCount: 0});
+    damagedIds.clear();
+    publish();
   }
 
-  const get = (id) => entries.get(id) ?? {id, record: null};
-  return {state, isReady, get, all, load: () => inTurn(read), save, write, erase, eraseAll};
+  return {
+    state,
+    isReady,
+    all,
+    get: (id) => entries.get(id) ?? {id, record: null},
+    owner: () => shelf?.owner,
+    load: () => inTurn(read),
+    save,
+    write,
+    erase,
+    eraseAll,
+    eraseDamaged: () => erase([...damagedIds]),
+  };
 }

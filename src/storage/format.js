@@ -10,7 +10,12 @@ export function toStored(entry, migrations) {
   return {version: currentVersion(migrations), ...entry};
 }
 
-export function fromStored({version, record, id = record.id, mark}, migrations) {
+/** A newer version may store a record in any shape, and that isn't damage. */
+export function isStoredEntry({version, id, record}, migrations) {
+  return version > currentVersion(migrations) || (version >= 1 && Boolean(id) && typeof record === 'object');
+}
+
+export function fromStored({version, id, record, mark}, migrations) {
   if (version > currentVersion(migrations)) {
     throw new StorageError('tooNew');
   }

@@ -32,3 +32,8 @@ export function markEdited({id, record: before, mark}, record) {
 export function markNew({id, record}) {
   return markEdited({id}, record);
 }
+
+/** The entry as one that the server has lost. It names no field, so it can't undo an edit that was made since. */
+export function markResent({id, record, mark: {revision, writerId = uuid(), editCount = 0}}) {
+  return {id, record, mark: {revision, writerId, editCount: editCount + 1, changedFields: {}}};
+}

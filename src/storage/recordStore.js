@@ -56,10 +56,14 @@ export function createRecordStore({kind, findShelf, migrations, synced = false, 
     remove: (id) => save(() => drop([id])),
     removeMany: (ids) => save(() => drop(ids)),
     clear: () => save(dropAll),
+    removeDamaged: () => save(entries.eraseDamaged),
+    /** Saves `change(record)` for the app's own sake, so a failure doesn't interrupt her. There may be no record yet. */
+    saveQuietly: (id, change) => entries.save(() => write([{...change(get(id)), id}])),
 
     // The rest is for sync. It works in the background, so a write of its own that fails doesn't interrupt her.
     kind,
     synced,
+    owner: entries.owner,
     getEntry: entries.get,
     allEntries: entries.all,
     /** Writes the entries that `choose` returns once the edits before it are saved. */

@@ -12,7 +12,9 @@ export function useRecents(listName) {
   const ids = useRecord('recents', listName)?.ids ?? NONE;
 
   function remember(id) {
-    return recents.put({id: listName, ids: [id, ...ids.filter((other) => other !== id)].slice(0, MOST_KEPT)});
+    return recents.saveQuietly(listName, (list) => ({
+      ids: [...new Set([id, ...(list?.ids ?? NONE)])].slice(0, MOST_KEPT),
+    }));
   }
 
   return [ids, remember];

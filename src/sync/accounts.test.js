@@ -55,6 +55,14 @@ test('a damaged note of whose records these are does not hand them to the next a
   expect(phone.ceEntries.all()).toEqual([]);
 });
 
+test('a damaged note of the second account’s shelf sends it nothing of the first’s', async () => {
+  const {server, phone} = await afterSignOut();
+  await phone.signIn(COLLEAGUE);
+  phone.phone.storage.texts.set('plain/shelfOwners/1', 'damaged');
+  await (await startPhone(phone)).sync();
+  expect(idsOn(server, COLLEAGUE)).toEqual([]);
+});
+
 test('nothing is sent once she has signed out', async () => {
   const {server, phone} = await afterSignOut();
   await phone.sync();

@@ -1,4 +1,4 @@
-import {differingFields, isUnsent} from '../storage/marks.js';
+import {differingFields, isUnsent, markResent} from '../storage/marks.js';
 
 // How what the server says changes an entry on the phone. Each rule gives the entries to write: one or none.
 
@@ -28,4 +28,9 @@ export function afterPush(entry, sent, remote) {
     return [];
   }
   return [fitsItsKind(remote) ? inStepWith(remote, entry) : {...entry, mark: withoutEdits(entry.mark)}];
+}
+
+/** The server was restored from a backup, and knows nothing after the revision `lostAfter`. */
+export function afterRestore(entry, lostAfter) {
+  return !isUnsent(entry) && entry.mark?.revision > lostAfter ? [markResent(entry)] : [];
 }

@@ -9,7 +9,7 @@ const FROM_THE_START = {cursor: 0, hasSkipped: false};
 /** Gives a function that does one whole sync: her edits go up, then what is new comes down. */
 export function createExchange({stores, progressStore, clock}) {
   const pushes = stores.map(createPush);
-  let hasLookedForGaps = false;
+  const usersWithNoGaps = new Set();
 
   const progress = () => progressStore.get(PROGRESS_ID);
 
@@ -38,7 +38,6 @@ export function createExchange({stores, progressStore, clock}) {
     if (progress().hasSkipped || stores.some((store) => store.getState().damagedCount > 0)) {
       await saveProgress(FROM_THE_START);
     }
-    hasLookedForGaps = true;
   }
 
   async function pull(link) {
@@ -60,8 +59,9 @@ export function createExchange({stores, progressStore, clock}) {
     if (progress()?.userId !== userId) {
       await startWith(userId);
     }
-    if (!hasLookedForGaps) {
+    if (!usersWithNoGaps.has(userId)) {
       await lookForGaps();
+      usersWithNoGaps.add(userId);
     }
     let refusedCount = 0;
     for (const push of pushes) {

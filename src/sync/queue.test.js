@@ -54,6 +54,12 @@ test('a damaged record is not taken for a deletion, and comes back from the serv
   expect((await restartAndSync(a)).ceEntries.all()).toEqual([SEPSIS]);
 });
 
+test('a record that has come back from the server no longer counts as damaged', async () => {
+  const {a, storage} = await syncedPhone();
+  storage.texts.set(SEPSIS_KEY, 'damaged');
+  expect((await restartAndSync(a)).ceEntries.getState().damagedCount).toBe(0);
+});
+
 test('records that could not be read are not taken for deletions', async () => {
   const {server, a, storage} = await syncedPhone();
   const {getMany} = storage;
@@ -64,7 +70,7 @@ test('records that could not be read are not taken for deletions', async () => {
 
 test('a record saved before its kind synced is sent', async () => {
   const {server, a, storage} = await syncedPhone();
-  storage.texts.set('plain/ceEntries/old', JSON.stringify({version: 1, record: testCeEntry('old')}));
+  storage.texts.set('plain/ceEntries/old', JSON.stringify({version: 1, id: 'old', record: testCeEntry('old')}));
   await restartAndSync(a);
   expect(recordsOn(server)).toEqual([SEPSIS, testCeEntry('old')]);
 });

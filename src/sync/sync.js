@@ -20,12 +20,22 @@ export function createSync({stores: allStores, session, clock}) {
   let lastRun = Promise.resolve();
   let isOneWaiting = false;
 
+  async function exchangeIfHers(link, userId) {
+    // If the note of whose shelf is hers is damaged, another account's is in use. Signing in again sorts that out.
+    const owner = allStores.sync.owner();
+    if (owner && owner !== session.getEmail()) {
+      await session.expire(await session.getToken());
+      return {error: 'api.signedOut'};
+    }
+    return exchange(link, userId);
+  }
+
   async function runNow(api, signal) {
     isOneWaiting = false;
     const userId = session.getUserId();
     if (userId && !signal.aborted) {
       status.setState({isRunning: true});
-      const outcome = await exchange(linkThrough(api, signal), userId).catch(({reason = 'api.failed'}) => ({
+      const outcome = await exchangeIfHers(linkThrough(api, signal), userId).catch(({reason = 'api.failed'}) => ({
         error: reason,
       }));
       status.setState(signal.aborted ? AT_REST : {...AT_REST, ...outcome});

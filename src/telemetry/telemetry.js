@@ -16,12 +16,12 @@ export function createTelemetry({api, stores: {thisPhone, entitlement}, clock}) 
   let lastCounted;
   let lastFlush = Promise.resolve();
 
-  const saved = () => ({isOn: true, events: [], ...thisPhone.get(TELEMETRY_ID), id: TELEMETRY_ID});
+  const saved = () => ({isOn: true, events: [], ...thisPhone.get(TELEMETRY_ID)});
 
   function changeSaved(change) {
-    return thisPhone.writeEntries(() => {
-      const record = saved();
-      return record.isOn ? [{id: TELEMETRY_ID, record: {...record, events: change(record.events)}}] : [];
+    return thisPhone.saveQuietly(TELEMETRY_ID, () => {
+      const {isOn, events} = saved();
+      return {isOn, events: isOn ? change(events) : []};
     });
   }
 
