@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {AccountProvider} from '../account/AccountProvider.js';
-import {StorageGate} from '../components/StorageGate.js';
 import {LockProvider} from '../lock/LockProvider.js';
 import {ServicesContext} from '../services/useServices.js';
 import {createDatabase} from '../storage/database.js';
@@ -9,8 +8,9 @@ import {SyncKeeper} from '../sync/SyncKeeper.js';
 import {CrashBoundary} from '../telemetry/CrashBoundary.js';
 import {TelemetryKeeper} from '../telemetry/TelemetryKeeper.js';
 import {FailedSaveDialog} from './FailedSaveDialog.js';
+import {LaunchGate} from './LaunchGate.js';
 import {Navigation} from './Navigation.js';
-import {NEEDED_AT_LAUNCH, STORED_KINDS} from './storedKinds.js';
+import {STORED_KINDS} from './storedKinds.js';
 import {UiProviders} from './UiProviders.js';
 
 export function App({services}) {
@@ -26,7 +26,7 @@ export function App({services}) {
         <AccountProvider>
           <UiProviders>
             <CrashBoundary>
-              <StorageGate kinds={NEEDED_AT_LAUNCH}>
+              <LaunchGate>
                 <LockProvider>
                   <Navigation />
                 </LockProvider>
@@ -34,7 +34,7 @@ export function App({services}) {
                   <SyncKeeper />
                   <TelemetryKeeper />
                 </CrashBoundary>
-              </StorageGate>
+              </LaunchGate>
             </CrashBoundary>
             <FailedSaveDialog />
           </UiProviders>

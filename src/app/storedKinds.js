@@ -31,4 +31,4 @@ export const STORED_KINDS = {
   studyProgress: HER_OWN,
 };
 
-export const NEEDED_AT_LAUNCH = ['thisPhone', 'profile', 'entitlement', 'tiles', 'recents'];
+export const NEEDED_AT_LAUNCH = ['thisPhone', 'profile', 'entitlement', 'tiles'];
