@@ -2,6 +2,7 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
+import {FULL_SETS_FOLDER} from './library/runImport.js';
 
 const OUT = 'build/bundles';
 const MOST_MEGABYTES = 8;
@@ -23,8 +24,11 @@ function bundle(platform) {
   return script;
 }
 
-function checkSources(script) {
-  const {sources} = JSON.parse(readFileSync(`${script}.map`, 'utf8'));
+function sourcesOf(script) {
+  return JSON.parse(readFileSync(`${script}.map`, 'utf8')).sources;
+}
+
+function refuseDevCode(sources) {
   const strays = sources.map((file) => path.relative('.', file)).filter((file) => /^(dev|test|scripts)\b/.test(file));
   if (strays.length > 0) {
     throw new Error(`A release must not hold ${strays.join(', ')}`);
@@ -37,10 +41,19 @@ function compile(script) {
   return statSync(bytecode).size / 1e6;
 }
 
+// The budget doesn't cover the Library's imported sets, whose size isn't ours to choose.
+function refuseOverBudget(megabytes, sources) {
+  if (megabytes > MOST_MEGABYTES && !sources.some((file) => file.startsWith(FULL_SETS_FOLDER))) {
+    throw new Error(`A release must not hold more than ${MOST_MEGABYTES} MB of bytecode`);
+  }
+}
+
 mkdirSync(OUT, {recursive: true});
 for (const platform of ['ios', 'android']) {
   const script = bundle(platform);
-  checkSources(script);
+  const sources = sourcesOf(script);
+  refuseDevCode(sources);
   const megabytes = compile(script);
   console.log(`${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode (budget ${MOST_MEGABYTES} MB)`);
+  refuseOverBudget(megabytes, sources);
 }
