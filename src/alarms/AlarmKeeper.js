@@ -5,6 +5,8 @@ import {useOnForeground} from '../services/useOnForeground.js';
 import {useServices} from '../services/useServices.js';
 import {useStores} from '../storage/useStores.js';
 import {keepAlarms} from './keepAlarms.js';
+import {OpenAppAlarms} from './OpenAppAlarms.js';
+import {usePlaySounds} from './sounds.js';
 import {useAlarmStatus} from './useAlarmStatus.js';
 
 function refreshAlarms() {
@@ -17,6 +19,8 @@ export function AlarmKeeper() {
   const navigation = useNavigation();
   const services = useServices();
   const stores = useStores();
+  const hasAlarms = useAlarmStatus(({alarms}) => alarms.length > 0);
+  usePlaySounds();
 
   useEffect(() => {
     const {refresh, stop} = keepAlarms({stores, services, t, onStatus: useAlarmStatus.setState});
@@ -32,5 +36,5 @@ export function AlarmKeeper() {
     });
   }, [services, navigation]);
 
-  return null;
+  return hasAlarms && <OpenAppAlarms />;
 }

@@ -26,7 +26,7 @@ const TIP_ICONS = {
 export function AlarmsScreen() {
   const {t} = useTranslation();
   const {notifications, clock} = useServices();
-  const {permission, count, hasFailed, areDosesUnread, refresh} = useAlarmStatus();
+  const {permission, alarms, hasFailed, areDosesUnread, refresh} = useAlarmStatus();
   const [outcome, setOutcome] = useState(null);
   const isWorking = permission === 'granted' && !hasFailed && !areDosesUnread;
 
@@ -61,7 +61,7 @@ export function AlarmsScreen() {
       }
     >
       <AlarmBanner always />
-      {isWorking && <Notice tone="good" title={t('alarms.on')} text={t('alarms.count', {count})} />}
+      {isWorking && <Notice tone="good" title={t('alarms.on')} text={t('alarms.count', {count: alarms.length})} />}
       <SetUntilNote kind="dose" />
       <SetUntilNote kind="credential" />
       <Section title={t('alarms.tipsTitle')}>

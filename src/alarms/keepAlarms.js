@@ -1,6 +1,10 @@
+import {SECOND_MS} from '../../common/time.js';
 import {alarmSources, storesBehindAlarms} from './alarmSources.js';
 import {createAlarmMatcher} from './matchAlarms.js';
 import {planAlarms} from './planAlarms.js';
+
+/** How long the open app rings for an alarm. */
+export const RING_MS = 2 * SECOND_MS;
 
 /** Keeps the phone's alarms in step with the stores until `stop`, and reports how each round went to `onStatus`. */
 export function keepAlarms({stores, services, t, onStatus}) {
@@ -10,6 +14,7 @@ export function keepAlarms({stores, services, t, onStatus}) {
   let lastRound = Promise.resolve();
   let isRoundWaiting = false;
   let hasAsked = false;
+  let toRing = [];
 
   // She is asked when the reason is plain, and never in the middle of a code.
   function askIfNeeded(alarms, permission) {
@@ -19,19 +24,26 @@ export function keepAlarms({stores, services, t, onStatus}) {
     }
   }
 
+  // An edit just as an alarm comes due plans it away, so it is held over until it has rung.
+  function tellOpenApp(alarms, now) {
+    toRing = [...toRing.filter(({at}) => at <= now && now < at + RING_MS), ...alarms];
+    onStatus({alarms: toRing});
+  }
+
   async function runRound() {
     isRoundWaiting = false;
     if (watched.some((store) => store.getState().status === 'loading')) {
       return;
     }
-    const permission = await notifications.readPermission();
+    const now = clock.now();
     const {knownKinds, ...sources} = alarmSources(stores);
-    const {alarms, setUntil} = planAlarms(sources, clock.now());
+    const {alarms, setUntil} = planAlarms(sources, now);
+    tellOpenApp(alarms, now);
+    const permission = await notifications.readPermission();
     const isMatched = await matchAlarms(alarms, {knownKinds, permission});
     onStatus({
       permission,
       setUntil,
-      count: alarms.length,
       isInUse: alarms.length > 0 || sources.doses.length > 0,
       hasFailed: !isMatched,
       areDosesDamaged: [stores.doses, stores.slots].some((store) => store.getState().damagedCount > 0),

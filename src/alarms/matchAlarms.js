@@ -5,13 +5,14 @@ import {readId} from './planAlarms.js';
 const MAY_RING_LATE_MS = 2 * HOUR_MS;
 
 /** A planned alarm in words, as the notifications service takes it. */
-export function toNotification({wording, values, ...alarm}, t) {
+export function toNotification({wording, values, isLast, ...alarm}, t) {
   const isUrgent = alarm.kind !== 'credential';
   return {
     ...alarm,
     isUrgent,
     title: t(`${wording}.title`, values),
-    body: t(`${wording}.body`, values),
+    // With the app closed, only the last alarm itself can tell her that no more are set.
+    body: isLast ? t('alarms.last') : t(`${wording}.body`, values),
     channelName: isUrgent ? t('alarms.channels.urgent') : t('alarms.channels.routine'),
   };
 }

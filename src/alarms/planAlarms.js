@@ -20,11 +20,15 @@ export function readId(id) {
 function nearest(kind, alarms, {now, room}) {
   const coming = alarms.filter(({at}) => at > now).sort((a, b) => a.at - b.at);
   const kept = coming.slice(0, room).map((alarm) => withId(kind, alarm));
-  return {alarms: kept, setUntil: coming.length > room ? kept.at(-1).at : null};
+  if (coming.length <= room) {
+    return {alarms: kept, setUntil: null};
+  }
+  const last = {...kept.at(-1), isLast: true};
+  return {alarms: [...kept.slice(0, -1), last], setUntil: last.at};
 }
 
 /**
- * The `alarms` that should exist, each an {id, kind, at, wording, values?, opens}.
+ * The `alarms` that should exist, each an {id, kind, at, wording, values?, opens, isLast?}.
  * Where some don't fit, `setUntil` has the time of the last one of that kind that does.
  */
 export function planAlarms({codes = [], doses = [], credentials = []}, now) {
@@ -32,11 +36,9 @@ export function planAlarms({codes = [], doses = [], credentials = []}, now) {
   const credential = nearest('credential', credentialAlarms(credentials), {now, room: MOST_FOR_CREDENTIALS});
   const room = MOST_ALARMS - MOST_FOR_CREDENTIALS - code.alarms.length;
   const dose = nearest('dose', doseAlarms(doses, now, room + 1), {now, room});
-  // With the app closed, only the last alarm itself can tell her that no more are set.
-  const warnIfLast = (alarm) => (alarm.at === dose.setUntil ? {...alarm, wording: 'medTimer.alarms.last'} : alarm);
 
   return {
-    alarms: [...code.alarms, ...dose.alarms.map(warnIfLast), ...credential.alarms],
+    alarms: [...code.alarms, ...dose.alarms, ...credential.alarms],
     setUntil: {dose: dose.setUntil, credential: credential.setUntil},
   };
 }

@@ -4,7 +4,7 @@ import {create} from 'zustand';
 export const useAlarmStatus = create(() => ({
   permission: 'granted',
   setUntil: {dose: null, credential: null},
-  count: 0,
+  alarms: [],
   isInUse: false,
   hasFailed: false,
   areDosesDamaged: false,

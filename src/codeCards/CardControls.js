@@ -3,8 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../components/Button.js';
 import {Row} from '../components/Layout.js';
 import {hasPulse} from './clocks.js';
-import {currentStep, isRunning, stepBack, stepForward} from './code.js';
-import {EventTiles} from './EventTiles.js';
+import {currentStep, stepBack, stepForward} from './code.js';
 import {Metronome} from './Metronome.js';
 
 /** What stays under her thumb. Buttons are dimmed and not removed, so that none moves between steps. */
@@ -13,30 +12,27 @@ export function CardControls({card, code, change, showsAll, onShowOne}) {
   const step = currentStep(card, code);
 
   return (
-    <>
-      {card.isArrest && isRunning(code) && <EventTiles events={card.pinnedEvents} code={code} change={change} />}
-      <Row wrap>
-        {card.isArrest && !hasPulse(code) && code.endedAt === null && <Metronome />}
-        {showsAll ? (
-          <Button label={t('codeCards.backToStep')} onPress={onShowOne} style={styles.wide} />
-        ) : (
-          <>
-            <Button
-              kind="outlined"
-              label={t('codeCards.back')}
-              disabled={code.position === 0}
-              onPress={() => change(stepBack)}
-            />
-            <Button
-              label={t('codeCards.next')}
-              disabled={!step.next}
-              onPress={() => change((before, now) => stepForward(before, step, now))}
-              style={styles.wide}
-            />
-          </>
-        )}
-      </Row>
-    </>
+    <Row wrap>
+      {card.isArrest && !hasPulse(code) && code.endedAt === null && <Metronome />}
+      {showsAll ? (
+        <Button label={t('codeCards.backToStep')} onPress={onShowOne} style={styles.wide} />
+      ) : (
+        <>
+          <Button
+            kind="outlined"
+            label={t('codeCards.back')}
+            disabled={code.position === 0}
+            onPress={() => change(stepBack)}
+          />
+          <Button
+            label={t('codeCards.next')}
+            disabled={!step.next}
+            onPress={() => change((before, now) => stepForward(before, step, now))}
+            style={styles.wide}
+          />
+        </>
+      )}
+    </Row>
   );
 }
 

@@ -6,7 +6,6 @@ import {Badge} from '../components/Badge.js';
 import {Button} from '../components/Button.js';
 import {IconButton} from '../components/IconButton.js';
 import {Row} from '../components/Layout.js';
-import {Notice} from '../components/Notice.js';
 import {Screen} from '../components/Screen.js';
 import {Section} from '../components/Section.js';
 import {Text} from '../components/Text.js';
@@ -22,11 +21,12 @@ import {LiveLog} from './LiveLog.js';
 import {loadCard} from './loadCard.js';
 import {OneStep} from './OneStep.js';
 import {StepTimers} from './StepTimers.js';
+import {UnsavedCode} from './UnsavedCode.js';
 import {useCode} from './useCode.js';
 import {useKeepAwake} from './useKeepAwake.js';
 
-// Under large text on a small phone, pinned clocks would leave no room for the step.
-const HEIGHT_TO_PIN_HEADER = 420;
+// Under large text on a small phone, pinned clocks and tiles would leave no room for the step.
+const HEIGHT_TO_PIN = 420;
 
 /** An arrest card's title says who it is for, which leaves this room for its clocks. */
 function CardHeader({card, code, change, audience}) {
@@ -51,7 +51,9 @@ function CodeCard({card, patient}) {
   const step = currentStep(card, code);
   const parts = {card, code, change};
   const {height, fontScale} = useWindowDimensions();
-  const pinsHeader = height / fontScale >= HEIGHT_TO_PIN_HEADER;
+  const canPin = height / fontScale >= HEIGHT_TO_PIN;
+  const isInArrest = card.isArrest && isRunning(code);
+  const mainTiles = isInArrest && <EventTiles events={card.pinnedEvents} code={code} change={change} />;
   const header = <CardHeader {...parts} audience={(!showsAll && step.audience) || card.audience} />;
   const scroller = useScrollToTop(showsAll ? card : step);
   useKeepAwake();
@@ -59,8 +61,13 @@ function CodeCard({card, patient}) {
   return (
     <Screen
       ref={scroller}
-      header={pinsHeader && header}
-      footer={<CardControls {...parts} showsAll={showsAll} onShowOne={() => setShowsAll(false)} />}
+      header={canPin && header}
+      footer={
+        <>
+          {canPin && mainTiles}
+          <CardControls {...parts} showsAll={showsAll} onShowOne={() => setShowsAll(false)} />
+        </>
+      }
     >
       <TitleBar title={card.title}>
         <IconButton
@@ -69,16 +76,16 @@ function CodeCard({card, patient}) {
           onPress={() => setShowsAll(!showsAll)}
         />
       </TitleBar>
-      {!pinsHeader && header}
+      {!canPin && !isInArrest && header}
       {isRunning(code) && <LeftRunningNotice code={code} onStartOver={startOver} />}
       {showsAll ? <AllSteps {...parts} /> : <OneStep {...parts} />}
-      {isUnsaved && (
-        <Notice
-          tone="caution"
-          {...t('codeCards.unsaved', {returnObjects: true})}
-          action={{label: t('common.retry'), onPress: retrySave}}
-        />
+      {!canPin && isInArrest && (
+        <>
+          {header}
+          {mainTiles}
+        </>
       )}
+      {isUnsaved && <UnsavedCode code={code} onRetry={retrySave} />}
       {isRunning(code) && <AlarmBanner always />}
       {code.endedAt === null && (
         <>

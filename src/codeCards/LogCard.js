@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button} from '../components/Button.js';
 import {Card} from '../components/Card.js';
 import {Row} from '../components/Layout.js';
@@ -8,21 +8,26 @@ import {useCopy} from '../components/useCopy.js';
 import {isRunning} from './code.js';
 import {logLines, logText} from './logLines.js';
 
+const ENTRY_WIDTH = 110;
+
 /** While the code runs the newest entry leads, next to Undo. */
 export function LogCard({code}) {
   const {t} = useTranslation();
+  const flexBasis = ENTRY_WIDTH * useWindowDimensions().fontScale;
   const rows = logLines(code, t).map(({time, elapsed, text}, index) => (
-    <Row key={index} wrap gap={12} accessible>
-      <Text style={styles.time}>{time}</Text>
-      <Text variant="strong" style={styles.entry}>
+    <Row key={index} wrap gap={0} accessible>
+      <Text variant="strong" style={[styles.entry, {flexBasis}]}>
         {text}
       </Text>
-      <Text variant="small" tone="muted" style={styles.time}>
-        {elapsed}
-      </Text>
+      <Row wrap gap={12} style={styles.times}>
+        <Text variant="small" tone="muted" style={styles.time}>
+          {elapsed}
+        </Text>
+        <Text style={styles.time}>{time}</Text>
+      </Row>
     </Row>
   ));
-  return <Card>{isRunning(code) ? rows.toReversed() : rows}</Card>;
+  return <Card style={styles.card}>{isRunning(code) ? rows.toReversed() : rows}</Card>;
 }
 
 export function CopyLogButton({code, kind}) {
@@ -34,6 +39,8 @@ export function CopyLogButton({code, kind}) {
 }
 
 const styles = StyleSheet.create({
+  card: {gap: 14},
   time: {fontVariant: ['tabular-nums']},
-  entry: {flexGrow: 1, flexBasis: 110},
+  entry: {flexGrow: 1},
+  times: {maxWidth: '100%'},
 });

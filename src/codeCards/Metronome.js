@@ -1,10 +1,10 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {useBeat} from '../alarms/sounds.js';
 import {Icon} from '../components/Icon.js';
 import {Touchable} from '../components/Touchable.js';
-import {useServices} from '../services/useServices.js';
 
 // The middle of the 100–120 that the guidelines ask for.
 const COMPRESSIONS_PER_MINUTE = 110;
@@ -13,16 +13,8 @@ const COMPRESSIONS_PER_MINUTE = 110;
 export function Metronome() {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {metronome} = useServices();
   const [isOn, setIsOn] = useState(false);
-
-  useEffect(() => {
-    if (!isOn) {
-      return undefined;
-    }
-    metronome.start(COMPRESSIONS_PER_MINUTE);
-    return () => metronome.stop();
-  }, [isOn, metronome]);
+  useBeat(COMPRESSIONS_PER_MINUTE, isOn);
 
   return (
     <Touchable

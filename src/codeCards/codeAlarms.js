@@ -12,6 +12,7 @@ function rhythmChecks(code, now) {
     key: `${code.id}:rhythmCheck`,
     at: startedAt + (cyclesDone + index + 1) * CYCLE_MS,
     wording: 'codeCards.alarms.rhythmCheck',
+    isLast: index === CYCLES_AHEAD - 1,
   }));
 }
 

@@ -61,10 +61,18 @@ test('the phone is set to sound at the end of the cycle, and when the dose is du
   ]);
 });
 
+test('the last alarm of a phone left locked says that no more are set', async () => {
+  const {notifications} = await startArrest();
+  expect(notifications.pending().at(-1)).toMatchObject({
+    title: 'Rhythm check is due',
+    body: 'This is the last alarm that is set. Open Penlight to set the later ones.',
+  });
+});
+
 test('a tap on the alarm opens the running code', async () => {
   const {notifications} = await startArrest();
   await tap('Next', 'Go back', 'Go back');
-  await act(() => notifications.tap(notifications.pending()[0]));
+  await act(async () => notifications.tap(notifications.pending()[0]));
   await settle();
   expect(screen.getByText('Shockable?')).toBeOnTheScreen();
 });
