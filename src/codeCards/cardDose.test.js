@@ -22,6 +22,7 @@ test.each([
   ['childTachycardia', 'adenosine', 14, '1.4 mg', '0.47 mL'],
   ['childTachycardia', 'adenosineAgain', 70, '12 mg', '4 mL'],
   ['childTachycardia', 'firstShock', 14, '7–14 J', undefined],
+  ['childTachycardia', 'secondShock', 110, '200 J', undefined],
   ['adultArrest', 'epinephrine', undefined, '1 mg', '10 mL'],
   ['adultArrest', 'lidocaine', 80, '80–120 mg', '4–6 mL'],
   ['opioidOverdose', 'naloxone', undefined, '0.4–2 mg', '1–5 mL'],

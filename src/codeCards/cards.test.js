@@ -93,3 +93,8 @@ test('cardioversion uses the 2025 energies, not the older ranges', () => {
 test('stroke offers tenecteplase beside alteplase', () => {
   expect(stepOf('stroke', 'before').choices.map((choice) => choice.label)).toEqual(['Tenecteplase', 'Alteplase']);
 });
+
+test('a stable, wide, irregular tachycardia leads to neither a drug nor a shock', () => {
+  const {next} = stepOf('adultTachycardia', 'width').choices.find(({label}) => label === 'Wide and irregular');
+  expect(stepOf('adultTachycardia', next).title).toBe('Ask an expert before any drug');
+});
