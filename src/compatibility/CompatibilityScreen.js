@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {isChild} from '../../common/age.js';
 import {drugRecordId} from '../../common/unitNumbers.js';
-import {Button} from '../components/Button.js';
+import {PaidGate} from '../billing/PaidGate.js';
+import {IconButton} from '../components/IconButton.js';
 import {Notice} from '../components/Notice.js';
 import {Screen} from '../components/Screen.js';
 import {SearchField} from '../components/SearchField.js';
@@ -21,11 +22,10 @@ import {SuggestedDrugs} from './SuggestedDrugs.js';
 
 const MOST_DRUGS = 6;
 
-/** Given a `slotId`, it starts with that patient's drips. They may be more than she could pick. */
-export function CompatibilityScreen({route}) {
+/** Given a `slot`, it starts with that patient's drips. They may be more than she could pick. */
+function Compatibility({slot}) {
   const {t} = useTranslation();
   const [recentIds, remember] = useRecents('ySite');
-  const slot = useSlot(route.params?.slotId);
   const unitNumbers = useUnitNumbers();
   const [drips, setDrips] = useState(slot?.drips ?? []);
   const [query, setQuery] = useState('');
@@ -47,8 +47,8 @@ export function CompatibilityScreen({route}) {
     }
   }
 
-  const search = hasRoom ? (
-    <SearchField label={t('compatibility.search')} value={query} onChangeText={setQuery} />
+  const suggestions = hasRoom ? (
+    <SuggestedDrugs recentIds={recentIds} pickedIds={pickedIds} onPick={pick} />
   ) : (
     <Text variant="small" tone="muted">
       {t('compatibility.full', {most: MOST_DRUGS})}
@@ -61,12 +61,14 @@ export function CompatibilityScreen({route}) {
       header={
         <>
           {slot && <PatientBanner slot={slot} />}
-          {search}
+          {hasRoom && <SearchField label={t('compatibility.search')} value={query} onChangeText={setQuery} />}
         </>
       }
     >
       <TitleBar>
-        {drips.length > 0 && <Button kind="text" label={t('compatibility.clear')} onPress={() => setDrips([])} />}
+        {drips.length > 0 && (
+          <IconButton icon="delete-sweep-outline" label={t('compatibility.clear')} onPress={() => setDrips([])} />
+        )}
       </TitleBar>
       {text === '' ? (
         <>
@@ -80,7 +82,7 @@ export function CompatibilityScreen({route}) {
           <LineCheck
             drips={drips}
             onRemove={(drip) => setDrips(drips.filter((other) => other !== drip))}
-            suggestions={hasRoom && <SuggestedDrugs recentIds={recentIds} pickedIds={pickedIds} onPick={pick} />}
+            suggestions={suggestions}
           />
           <UnitNumbersNotice />
           <Text variant="small" tone="muted">
@@ -92,4 +94,10 @@ export function CompatibilityScreen({route}) {
       )}
     </Screen>
   );
+}
+
+export function CompatibilityScreen({route}) {
+  const slot = useSlot(route.params?.slotId);
+  const check = <Compatibility slot={slot} />;
+  return slot ? check : <PaidGate>{check}</PaidGate>;
 }

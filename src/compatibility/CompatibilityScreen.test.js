@@ -1,5 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {openApp, tap, type} from '../../test/app.js';
+import {DAY_MS} from '../../common/time.js';
+import {openApp, setAppState, tap, type} from '../../test/app.js';
+import {testDrip} from '../../test/drips.js';
+import {testSlot} from '../../test/patients.js';
 
 async function check(...names) {
   await openApp();
@@ -55,4 +58,19 @@ test('a seventh drug has to wait until one is removed', async () => {
   expect(screen.queryByLabelText('Add a drug')).toBeNull();
   await tap('Remove Esmolol');
   expect(screen.getByLabelText('Add a drug')).toBeOnTheScreen();
+});
+
+test('after a subscription ends, an existing sheet still opens its matrix', async () => {
+  const drips = [testDrip('amiodarone', 1), testDrip('heparin', 12)];
+  await openApp({paid: false, slots: [testSlot({drips})]});
+  await tap('Brain Sheets', 'Patient A', /^Amiodarone \+ Heparin/);
+  expect(screen.getByLabelText('Amiodarone + Heparin: Incompatible')).toBeOnTheScreen();
+});
+
+test('a check with no sheet locks when the subscription ends', async () => {
+  const {clock} = await openApp();
+  await tap('Compatibility');
+  clock.advance(400 * DAY_MS);
+  await setAppState('active');
+  expect(screen.queryByLabelText('Add a drug')).toBeNull();
 });

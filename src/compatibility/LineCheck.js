@@ -1,14 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {keepUnitsAttached} from '../../common/formatDose.js';
 import {Notice} from '../components/Notice.js';
 import {checkDrips} from './checkDrips.js';
 import {EvidenceDialog} from './EvidenceDialog.js';
 import {Matrix} from './Matrix.js';
 import {PairList} from './PairList.js';
 import {PickedDrugs} from './PickedDrugs.js';
-import {summarize} from './wording.js';
+import {WorstFinding} from './WorstFinding.js';
 import {ownLineReason} from './ySiteDrugs.js';
 
 /** What is known about running the `drips` through one line. */
@@ -16,7 +15,6 @@ export function LineCheck({drips, onRemove, suggestions}) {
   const {t} = useTranslation();
   const [opened, setOpened] = useState(null);
   const findings = checkDrips(drips);
-  const summary = findings.length > 0 && summarize(findings, t);
 
   function open(finding) {
     Keyboard.dismiss();
@@ -25,7 +23,7 @@ export function LineCheck({drips, onRemove, suggestions}) {
 
   return (
     <>
-      {summary && <Notice {...summary} text={keepUnitsAttached(summary.text)} />}
+      {findings.length > 0 && <WorstFinding findings={findings} />}
       {drips
         .filter(({drugId}) => ownLineReason(drugId))
         .map(({drugId, drugName}, index) => (

@@ -6,9 +6,8 @@ import {Icon} from '../components/Icon.js';
 import {Column, Row} from '../components/Layout.js';
 import {Text} from '../components/Text.js';
 import {TOUCH_TARGET, Touchable} from '../components/Touchable.js';
-import {conditionsText, pairName, VERDICT_LOOKS, verdictName} from './wording.js';
+import {conditionsText, LIMIT_ICON, pairName, VERDICT_LOOKS, verdictName} from './wording.js';
 
-const LIMIT_ICON = 'less-than-or-equal';
 // Five cells, their gaps and the row's number just fit a 320-wide screen.
 const GAP = 4;
 const NUMBER_WIDTH = 24;

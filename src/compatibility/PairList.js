@@ -7,7 +7,7 @@ import {ListCard} from '../components/ListCard.js';
 import {Section} from '../components/Section.js';
 import {Text} from '../components/Text.js';
 import {Touchable} from '../components/Touchable.js';
-import {conditionsText, pairName, VERDICT_LOOKS, verdictAdvice} from './wording.js';
+import {conditionsText, pairName, verdictAdvice, verdictLook} from './wording.js';
 
 function PairRow({finding, onPress}) {
   const {t} = useTranslation();
@@ -16,7 +16,7 @@ function PairRow({finding, onPress}) {
     <Touchable onPress={onPress} style={styles.row}>
       <Text variant="strong">{pairName(finding, t)}</Text>
       <Row>
-        <Badge {...VERDICT_LOOKS[finding.result]} label={verdictAdvice(finding, t)} />
+        <Badge {...verdictLook([finding])} label={verdictAdvice(finding, t)} />
       </Row>
       {conditions !== '' && <Text variant="small">{keepUnitsAttached(conditions)}</Text>}
     </Touchable>

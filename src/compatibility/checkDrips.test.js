@@ -66,7 +66,8 @@ test('any number of drips has every pair checked, and is cleared only if each pa
     fc.property(fc.shuffledSubarray(DRUG_IDS, {minLength: 2, maxLength: 12}), (drugIds) => {
       const findings = check(...drugIds);
       expect(findings).toHaveLength((drugIds.length * (drugIds.length - 1)) / 2);
-      expect(summarize(findings, i18n.t).tone === 'good').toBe(findings.every(({result}) => result === 'C'));
+      const {tone, text} = summarize(findings, i18n.t);
+      expect(tone === 'good').toBe(findings.every(({result}) => result === 'C') && !text.includes('Check your bag'));
     }),
   );
 });
@@ -85,6 +86,10 @@ test('the standard heparin bag has no data at its strength', () => {
   expect(summarize(checkDrips([heparin, drip('fentanyl')]), i18n.t).title).toBe(
     'No data at this strength: do not run together',
   );
+});
+
+test('a compatible pair isn’t green while a standard bag is stronger than was tested', () => {
+  expect(summarize(check('heparin', 'fentanyl'), i18n.t).tone).toBe('caution');
 });
 
 test('a strong bag never softens an incompatible verdict', () => {

@@ -1,9 +1,11 @@
 import {formatAmount} from '../../common/formatDose.js';
-import {isAboveLimit, strictestLimits} from './pairTable.js';
+import {strictestLimits} from './pairTable.js';
+import {strongerBags} from './strongerBags.js';
 import {findYSiteDrug} from './ySiteDrugs.js';
 
 const PER_VOLUME = {1: 'mL', 1000: 'L'};
 
+export const LIMIT_ICON = 'less-than-or-equal';
 export const VERDICT_LOOKS = {
   C: {tone: 'good', icon: 'check-bold'},
   V: {tone: 'caution', icon: 'alert-outline'},
@@ -15,26 +17,9 @@ function sentences(...parts) {
   return parts.filter(Boolean).join(' ');
 }
 
-// What is known of a drip's bag, best first: the one that is hanging, her unit's, or the standard ones.
-function possibleBags({drugId, bag, unitBags = []}) {
-  if (bag) {
-    return {whose: 'hanging', bags: [bag]};
-  }
-  return unitBags.length > 0
-    ? {whose: 'unit', bags: unitBags}
-    : {whose: 'standard', bags: findYSiteDrug(drugId).adult?.bags ?? []};
-}
-
 function strongerBagsText(limits, drips, t) {
   const names = {hanging: [], unit: [], standard: []};
-  for (const limit of limits) {
-    for (const drip of drips.filter(({drugId}) => drugId === limit.drug)) {
-      const {whose, bags} = possibleBags(drip);
-      if (bags.some((bag) => isAboveLimit({...drip, bag}, limit))) {
-        names[whose].push(drip.drugName);
-      }
-    }
-  }
+  strongerBags({limits, drips}).forEach(({whose, drugName}) => names[whose].push(drugName));
   return sentences(
     ...Object.entries(names).map(
       ([whose, list]) => list.length > 0 && t(`compatibility.strongerBags.${whose}`, {names: list.join(', ')}),
@@ -51,6 +36,13 @@ function limitsText(limits, drips, t) {
     limits.length > 0 &&
     sentences(t('compatibility.limits', {limits: strengths.join(', ')}), strongerBagsText(limits, drips, t))
   );
+}
+
+/** The {tone, icon} of the worst of the findings. It is never green where her bag may be stronger than was tested. */
+export function verdictLook(findings) {
+  const [{result}] = findings;
+  const needsBagCheck = result === 'C' && findings.some((finding) => strongerBags(finding).length > 0);
+  return needsBagCheck ? {tone: 'caution', icon: LIMIT_ICON} : VERDICT_LOOKS[result];
 }
 
 export function pairName({drips: [first, second]}, t) {
@@ -91,11 +83,11 @@ function allCompatible(findings, t) {
 export function summarize(findings, t) {
   const [worst, ...others] = findings;
   if (worst.result === 'C' && others.length > 0) {
-    return {...VERDICT_LOOKS.C, ...allCompatible(findings, t)};
+    return {...verdictLook(findings), ...allCompatible(findings, t)};
   }
   const count = others.filter((finding) => finding.result !== 'C').length;
   return {
-    ...VERDICT_LOOKS[worst.result],
+    ...verdictLook(findings),
     title: verdictAdvice(worst, t),
     text: sentences(
       `${pairName(worst, t)}.`,
