@@ -117,3 +117,13 @@ test('a failed export says so', async () => {
   await tap('CE log', 'Export PDF');
   expect(screen.getByText(/couldn't be made or shared/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['rn', '30'],
+  ['lpn', '24'],
+  ['cna', ''],
+])('a new Delaware license suggests the hours of her own role: %s', async (role, hours) => {
+  await openCredentials({role});
+  await tap('Add license', 'Delaware');
+  expect(screen.getByLabelText('CE hours required')).toHaveDisplayValue(hours);
+});

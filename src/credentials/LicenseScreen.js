@@ -10,6 +10,7 @@ import {Screen} from '../components/Screen.js';
 import {TextField} from '../components/TextField.js';
 import {TileChoice} from '../components/TileChoice.js';
 import {useForm} from '../components/useForm.js';
+import {useSettings} from '../storage/useSettings.js';
 import {useRecord} from '../storage/useStores.js';
 import {licenseEntry, readLicense, renewedOnOf, withSuggestion} from './licenseEntry.js';
 import {StateField} from './StateField.js';
@@ -54,9 +55,10 @@ function CycleFields({entry, today, onChange, errorFor}) {
 export function LicenseScreen({route}) {
   const {t} = useTranslation();
   const today = useToday();
+  const {role} = useSettings();
   const [id] = useState(() => route.params?.id ?? uuid());
   const license = useRecord('licenses', id);
-  const {entry, change, leave} = useForm(() => licenseEntry(license));
+  const {entry, change, leave} = useForm(() => licenseEntry(license, role));
   const {errorFor, saveButton} = useSaveRecord('licenses', readLicense(entry, license ?? {id}, today), leave);
 
   function choose({state = entry.state, type = entry.type}) {

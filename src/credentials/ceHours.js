@@ -7,7 +7,7 @@ export function totalHours(entries) {
 }
 
 export function oldestFirst(entries) {
-  return [...entries].sort((a, b) => a.date.localeCompare(b.date));
+  return [...entries].sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
 }
 
 /** It has no end until she renews: a course taken after the expiry still counts toward that renewal. */

@@ -18,7 +18,7 @@ export function isLicense(credential) {
 }
 
 export function soonestFirst(credentials) {
-  return [...credentials].sort((a, b) => a.expiresOn.localeCompare(b.expiresOn));
+  return [...credentials].sort((a, b) => Date.parse(a.expiresOn) - Date.parse(b.expiresOn));
 }
 
 /** `alertDays` is the narrowest of the 90, 30 and 7 day windows that has begun, or null. It is good through day 0. */

@@ -6,9 +6,18 @@ import {readDate, readHours, readLine, readPastDate} from './entryFields.js';
 import {addToDate} from './expiry.js';
 import {suggestionFor} from './states.js';
 
+// Starting an aide on RN would suggest a nurse's CE hours to her.
+const TYPE_BY_ROLE = {
+  lpn: 'LPN',
+  studentLpn: 'LPN',
+  cna: 'other',
+  studentCna: 'other',
+  homeHealthAide: 'other',
+  dialysisTech: 'other',
+};
+
 const NEW_ENTRY = {
   state: null,
-  type: 'RN',
   numberSuffix: '',
   expiresOn: null,
   cycleYears: null,
@@ -17,9 +26,9 @@ const NEW_ENTRY = {
 };
 
 /** What the license form holds. */
-export function licenseEntry(license) {
+export function licenseEntry(license, role) {
   if (!license) {
-    return NEW_ENTRY;
+    return {...NEW_ENTRY, type: TYPE_BY_ROLE[role] ?? 'RN'};
   }
   const {state, type, numberSuffix, expiresOn, cycleYears, ceRequiredHours} = license;
   return {
