@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../components/Button.js';
+import {IconButton} from '../components/IconButton.js';
 import {TitleBar} from '../components/TitleBar.js';
 import {CaptureStep} from './capture/CaptureStep.js';
 import {ConsentStep} from './crop/ConsentStep.js';
@@ -47,7 +47,11 @@ export function RhythmScreen({navigation}) {
     <>
       <TitleBar>
         {reader.reading?.step !== 'working' && (
-          <Button kind="text" label={t('rhythm.history.open')} onPress={() => navigation.navigate('RhythmHistory')} />
+          <IconButton
+            icon="history"
+            label={t('rhythm.history.open')}
+            onPress={() => navigation.navigate('RhythmHistory')}
+          />
         )}
       </TitleBar>
       <Step {...reader} />

@@ -1,18 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Card} from '../../components/Card.js';
 import {Column, Row} from '../../components/Layout.js';
 import {Text} from '../../components/Text.js';
 
 const INTERVALS = {pr: 'prMs', qrs: 'qrsMs', qt: 'qtMs', qtc: 'qtcMs'};
+const CELL_WIDTH = 76;
 
 function Measurement({name, value, unit}) {
   const {t} = useTranslation();
+  const minWidth = CELL_WIDTH * useWindowDimensions().fontScale;
   const label = t(`rhythm.measures.${name}`);
   const isMeasured = value !== null;
   const shown = isMeasured ? `${value} ${t(`rhythm.units.${unit}`)}` : t('rhythm.result.notMeasured');
   return (
-    <Column accessible role="group" aria-label={`${label}: ${shown}`} gap={0} style={styles.cell}>
+    <Column accessible role="group" aria-label={`${label}: ${shown}`} gap={0} style={[styles.cell, {minWidth}]}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
@@ -36,5 +38,5 @@ export function Measurements({record}) {
 
 const styles = StyleSheet.create({
   cells: {alignItems: 'flex-start'},
-  cell: {minWidth: '30%', maxWidth: '100%'},
+  cell: {maxWidth: '100%'},
 });

@@ -19,13 +19,14 @@ export function ResultStep({reading, onRescale, onCrop, onRetake}) {
   const isSaved = Boolean(useRecord('rhythmResults', id));
 
   return (
-    <Screen header={<EducationalBanner />} footer={<PhotoActions onCrop={onCrop} onRetake={onRetake} />}>
+    <Screen header={<EducationalBanner />}>
       <Verdict record={record} findings={result.findings} />
       <Measurements record={record} />
       {result.strip.source === 'page' && <Notice text={t('rhythm.result.fromPage')} />}
       <StripCheck key={result.hz} photo={photo} result={result} />
       <TimeScale result={result} onRescale={onRescale} />
       <Alternates record={record} />
+      <PhotoActions onCrop={onCrop} onRetake={onRetake} />
       {isSaved && (
         <Text variant="small" tone="muted">
           {t('rhythm.result.saved')}

@@ -62,3 +62,11 @@ test('the calipers’ buttons move a leg without a drag', async () => {
   expect(screen.getByText('810 ms apart')).toBeOnTheScreen();
   expect(screen.getByText('74 bpm if R to R')).toBeOnTheScreen();
 });
+
+test.each([
+  [0.3, 1],
+  [0.05, 0],
+])('a dangerous alternate is warned of only if it is a real possibility: %s', async (confidence, warnings) => {
+  await showResult({label: 'svt', confidence: 0.6, alternates: [{label: 'vt', confidence}]});
+  expect(screen.queryAllByText("Ventricular tachycardia isn't ruled out")).toHaveLength(warnings);
+});
