@@ -25,7 +25,7 @@ describe('a paper strip', () => {
     ['turned to the right', {tiltDegrees: 90}],
     ['upside down', {tiltDegrees: 180}],
     ['from far away', {pxPerMm: 3}],
-    ['from close up', {pxPerMm: 13, seconds: 3}],
+    ['so close that small boxes look like big ones', {pxPerMm: 20, seconds: 3}],
     ['photocopied in black', {gridColour: [40, 40, 40]}],
     ['printed with big boxes only', {hasSmallBoxes: false}],
   ])('reads the same %s', (_, options) => {

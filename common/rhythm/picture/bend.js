@@ -2,7 +2,7 @@
 // Its nine terms are, in order: tilt, four of curl, and four of perspective.
 import {leastSquares} from './leastSquares.js';
 
-const STIFFNESS = [1e-6, 0.01, 0.01, 0.02, 0.02, 0.0005, 0.02, 0.01, 0.02];
+const STIFFNESS = [1e-6, 0.01, 0.01, 0.02, 0.02, 0.0005, 0.04, 0.04, 0.08];
 const TOLERANCES = [0.2, 0.12, 0.08, 0.05, 0.04];
 
 export function strayAt(bend, along, across) {

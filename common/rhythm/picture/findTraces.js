@@ -4,6 +4,7 @@ import {LONG_PIECE_MM, piecesOf, withoutScraps} from './pieces.js';
 import {findStrokes, gapBetween, lengthOf, middleOf} from './strokes.js';
 
 const MOST_LINES = 8;
+const MOST_FALSE_LINES = 3;
 const SHORTEST_LINE_MM = 35;
 const MIN_UNBROKEN_SHARE = 0.55;
 
@@ -42,7 +43,7 @@ export function* findTraces(ink, pxPerMm, faintestPen) {
   const {columns, noise} = yield* findStrokes(ink, pxPerMm, faintestPen);
   const traces = [];
   let shortest = SHORTEST_LINE_MM * pxPerMm;
-  for (let tries = 0; tries < MOST_LINES; tries++) {
+  for (let tries = 0; tries < Math.min(MOST_LINES, traces.length + MOST_FALSE_LINES); tries++) {
     const line = yield* followLine(columns, pxPerMm);
     if (sum(line.map(({darkness}) => darkness)) < 0.6 * shortest) {
       break;

@@ -15,6 +15,11 @@ const TEN_SECONDS_OF_BOXES = 56;
 // Fewer lines than this may be no grid at all, but regular beats or the grain of a desk.
 const FEW_LINES = 40;
 
+/** Whether the lines from which a scale was taken are about `spacing` pixels apart. */
+export function areSameLines({pxPerMm, lineMm}, spacing) {
+  return Math.abs(Math.log((pxPerMm * lineMm) / spacing)) < 0.1;
+}
+
 /**
  * Roughly how many pixels make a millimetre along a profile, or null if it shows no grid. Taking small boxes for big
  * ones puts the rate out by a factor of five, so unless the answer `isSure` it has to be checked under the trace.
@@ -27,7 +32,8 @@ export function* roughScale({ripple, isFreeOfBeats}) {
   }
   const window = Math.round(0.25 * ripple.length);
   const windows = yield* lineSpacing(ripple, {window, least: MIN_LINE_SPACING, most, step: 1.018});
-  if (prominence(windows, [1, 2], [0.7, 1.5, 2.5]) < MIN_CLARITY) {
+  const clarity = prominence(windows, [1, 2], [0.7, 1.5, 2.5]);
+  if (clarity < MIN_CLARITY) {
     return null;
   }
 
@@ -37,6 +43,7 @@ export function* roughScale({ripple, isFreeOfBeats}) {
   const hasHeavyFifthLine = isFreeOfBeats && prominence(windows, [0.2, 0.4, 0.6], [0.3, 0.5, 0.7]) > STANDS_OUT;
   const mostIfBig = hasHeavyFifthLine ? TEN_SECONDS_OF_BOXES : MOST_BIG_BOXES;
   const lineMm = spacing < MIN_BOX_PIXELS || count > (hasFinerLines ? 1.5 * MOST_BIG_BOXES : mostIfBig) ? 1 : BOX_MM;
-  const isSure = lineMm === 1 ? count > 1.5 * MOST_BIG_BOXES : hasFinerLines && count > FEW_LINES;
-  return {pxPerMm: spacing / lineMm, lineMm, isSure};
+  const isClear = clarity > 2 * MIN_CLARITY;
+  const isSure = isClear && lineMm === BOX_MM && hasFinerLines && count > FEW_LINES;
+  return {pxPerMm: spacing / lineMm, lineMm, isClear, isSure};
 }

@@ -6,7 +6,8 @@ export function leastSquares(samples, stiffness) {
   const size = stiffness.length;
   const rows = stiffness.map((pull, row) => new Float64Array(size + 1).fill(pull, row, row + 1));
   for (const {terms, value, weight} of samples) {
-    rows.forEach((row, index) => addMultiple(row, [...terms, value], weight * terms[index]));
+    const equation = [...terms, value];
+    rows.forEach((row, index) => addMultiple(row, equation, weight * terms[index]));
   }
   rows.forEach((pivot, index) => {
     for (const row of rows.filter((other) => other !== pivot)) {

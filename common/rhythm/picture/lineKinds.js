@@ -1,7 +1,7 @@
 import {median, quantile, spread} from './numbers.js';
 import {middleOf} from './strokes.js';
 
-const THICKEST_PEN_MM = 3;
+const THICKEST_PEN_MM = 2.6;
 const TALLEST_WAVES_MM = 70;
 const SPOT_CHECKS = 30;
 const FAINTEST_INK = 38;
@@ -16,14 +16,22 @@ export function isFlat({swingMm, sharpness}) {
   return swingMm < 1.2 || (swingMm < 3 && sharpness < 1.5);
 }
 
-/** Many seconds of sharp waves on a steady baseline. Such a trace is read even if its level grid lines have faded. */
-export function isPlainlyEcg({sharpness, unbroken, swingMm, wanderMm}, {millimetres, clarity}) {
-  return millimetres.at(-1) > 200 && clarity > 5 && sharpness > 3 && unbroken > 0.85 && swingMm > 2 + wanderMm;
+export function hasSharpWaves({sharpness, unbroken, swingMm, wanderMm}) {
+  return sharpness > 2.5 && unbroken > 0.85 && swingMm > 2 + wanderMm;
 }
 
-/** An ECG has sharp waves or keeps to its baseline. The line of a chart wanders farther than it swings. */
-export function looksLikeChart({swingMm, wanderMm, sharpness}, {hasSmallBoxes}) {
-  return sharpness < 3.5 && wanderMm > Math.max(2.5, swingMm) * (hasSmallBoxes ? 2 : 0.9);
+/** Many seconds of waves over clear upright lines. Such a trace is read even if the level lines have faded. */
+export function isPlainlyEcg(trace, {millimetres, clarity, hasBothBoxes}) {
+  return millimetres.at(-1) > 200 && clarity > 4 && (hasBothBoxes ? !isFlat(trace) : hasSharpWaves(trace));
+}
+
+/**
+ * An ECG has sharp waves or keeps to its baseline, while the line of a chart wanders farther than it swings.
+ * A smooth line across a few bare squares is a chart, or its axis, however little it wanders.
+ */
+export function looksLikeChart({swingMm, wanderMm, sharpness}, {hasSmallBoxes, millimetres}) {
+  const wanders = sharpness < 3.5 && wanderMm > Math.max(2.5, swingMm) * (hasSmallBoxes ? 2 : 0.9);
+  return wanders || (sharpness < 2.3 && !hasSmallBoxes && millimetres.at(-1) < 125);
 }
 
 /** How the line's brightness compares with the paper above and below it, at spots along its way. */
@@ -51,6 +59,6 @@ export function isPenLine(line, flat, pxPerMm) {
     spots.map(({leadOverGrid}) => leadOverGrid),
     0.4,
   );
-  const isClearTrace = !isFlat(line) && line.unbroken > 0.8;
+  const isClearTrace = !isFlat(line) && line.unbroken > 0.8 && (line.swingMm > 3.5 || line.ink > 2 * FAINTEST_INK);
   return median(spots.map(({contrast}) => contrast)) >= LEAST_CONTRAST && (isClearTrace || lead > 0.06);
 }

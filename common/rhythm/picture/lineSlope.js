@@ -17,11 +17,11 @@ const SOFTENED = Int16Array.from({length: 2 * RIDGE_RANGE + 1}, (_, index) => {
 
 /** How much darker each pixel of two rows is than those to its left and right. */
 function ridges({data, xStep, yStep}, left, y, columns) {
-  const both = new Int16Array(columns + 2 * RIDGE_REACH);
+  const both = new Array(columns + 2 * RIDGE_REACH);
   for (let i = 0, end = both.length, at = left * xStep + y * yStep; i < end; i++, at += xStep) {
     both[i] = data[at] + data[at + yStep];
   }
-  const row = new Int16Array(columns);
+  const row = new Array(columns);
   for (let i = 0; i < columns; i++) {
     row[i] = SOFTENED[RIDGE_RANGE + both[i] - 2 * both[i + RIDGE_REACH] + both[i + 2 * RIDGE_REACH]];
   }

@@ -5,9 +5,9 @@ import {eraseEdges} from './eraseEdges.js';
 import {eraseGrid} from './eraseGrid.js';
 import {addFaintTips} from './faintTips.js';
 import {findTraces} from './findTraces.js';
-import {BOX_MM, roughScale} from './gridLines.js';
+import {areSameLines, BOX_MM, roughScale} from './gridLines.js';
 import {inkOnPaper} from './ink.js';
-import {isFlat, isOversized, isPenLine, isPlainlyEcg, looksLikeChart} from './lineKinds.js';
+import {hasSharpWaves, isFlat, isOversized, isPenLine, isPlainlyEcg, looksLikeChart} from './lineKinds.js';
 import {toSamples} from './samples.js';
 import {measureGrid, profileUnder} from './timeScale.js';
 
@@ -22,7 +22,10 @@ function differs(scale, pxPerMm) {
 function* gridUnder(grey, sheet, trace, scale) {
   const {pxPerMm} = scale;
   const profile = yield* profileUnder(grey, sheet, trace, pxPerMm);
-  const along = scale.isSure ? scale : yield* roughScale(profile);
+  const again = scale.isSure ? scale : yield* roughScale(profile);
+  // A second look sees fewer of the same lines, which is no reason to take small boxes for big ones.
+  const isSameGrid = again && scale.lineMm === 1 && areSameLines(again, pxPerMm);
+  const along = isSameGrid ? scale : again;
   if (!along || differs(along, pxPerMm)) {
     return {betterScale: along};
   }
@@ -35,6 +38,11 @@ function* gridUnder(grey, sheet, trace, scale) {
   }
   const across = yield* scaleAcross(grey, sheet, trace, pxPerMm);
   return across && differs(across, pxPerMm) ? {betterScale: across} : {};
+}
+
+/** A faint grid, a second guess, or a mere handful of bare lines could each be a wrong scale. */
+function isDoubtful({clarity, hasSmallBoxes, millimetres}, {wasDisputed}) {
+  return clarity < (wasDisputed ? 3 : 1.4) * MIN_CLARITY || (!hasSmallBoxes && millimetres.at(-1) < 14 * BOX_MM);
 }
 
 /** Reads the `flat` paper at one scale. Gives a reading, a `{betterScale}` to try, or null. */
@@ -56,7 +64,7 @@ export function* readTrace(grey, sheet, flat, scale) {
   if (!grid) {
     return betterScale ? {betterScale} : null;
   }
-  const isInDoubt = isFlat(trace) || (!scale.isSure && grid.clarity < 2 * MIN_CLARITY);
+  const isInDoubt = isFlat(trace) || (grid.clarity < 1.6 * MIN_CLARITY && !hasSharpWaves(trace));
   if (looksLikeChart(trace, grid) || (isInDoubt && !(yield* hasGridOnBothSides(grey, sheet, trace, grid)))) {
     return null;
   }
@@ -68,5 +76,10 @@ export function* readTrace(grey, sheet, flat, scale) {
   yield;
   const repairs = addFaintTips(ink, trace, rows, pxPerMm);
   yield;
-  return {source, repairs, samples: toSamples(sheet, trace, rows, grid.millimetres)};
+  return {
+    source,
+    repairs,
+    isScaleDoubtful: isDoubtful(grid, scale),
+    samples: toSamples(sheet, trace, rows, grid.millimetres),
+  };
 }

@@ -26,6 +26,9 @@ function copyLine({data, width, height}, from, to, out, first, end) {
   const right = width - 1;
   const bottom = height - 1;
   let {x, y} = from;
+  if (max(y, to.y) < 0 || min(y, to.y) > bottom || max(x, to.x) < 0 || min(x, to.x) > right) {
+    return;
+  }
   const isAllInside = min(x, y, to.x, to.y) >= 0 && max(x, to.x) < right && max(y, to.y) < bottom;
   for (let i = first; i < end; i++, x += stepX, y += stepY) {
     if (isAllInside || (y >= 0 && y < bottom && x >= 0 && x < right)) {

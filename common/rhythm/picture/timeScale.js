@@ -9,7 +9,8 @@ const STEEP_MM = 3;
 /** The grid's profile along a trace, with the columns of its tall strokes left out. */
 export function* profileUnder(grey, sheet, {left, right, y, strokes, swingMm}, pxPerMm) {
   const under = {width: right - left + 1, toPicture: (x, row) => sheet.toPicture(left + x, row)};
-  const profile = yield* gridProfile(grey, under, y - BAND_MM * pxPerMm, y + BAND_MM * pxPerMm);
+  const reach = BAND_MM * pxPerMm;
+  const profile = yield* gridProfile(grey, under, Math.max(0, y - reach), Math.min(sheet.height, y + reach));
   const steep = strokes.filter(({top, bottom}) => bottom - top > Math.min(STEEP_MM, swingMm / 2) * pxPerMm);
   if (steep.length < strokes.length / 8) {
     for (const {x} of steep) {
@@ -33,5 +34,6 @@ export function* measureGrid({ripple, left, width}, {pxPerMm, lineMm}) {
   }
   const finer = prominence(windows, [5], [4, 6]);
   const clarity = Math.max(prominence(windows, [1], [0.7, 1.5]), prominence(windows, [1, 2, 3], [1.5, 2.5]), finer);
-  return {pxPerMm, millimetres, clarity, hasSmallBoxes: lineMm === 1 || finer > 1.8};
+  const hasBothBoxes = lineMm > 1 && finer > 1.8;
+  return {pxPerMm, millimetres, clarity, hasBothBoxes, hasSmallBoxes: lineMm === 1 || hasBothBoxes};
 }
