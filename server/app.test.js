@@ -72,9 +72,9 @@ test("a request's log line has its route, and none of its address or query", asy
   assert.doesNotMatch(server.logs.join(), /Test-/);
 });
 
-test("an unexpected error's message reaches neither the caller nor the log", async (t) => {
+test("an unexpected error's message reaches neither the caller nor the log", async (context) => {
   const nurse = await server.signIn();
-  t.mock.method(server.pool, 'query', () => Promise.reject(new Error('invalid input "Test Patient"')));
+  context.mock.method(server.pool, 'query', () => Promise.reject(new Error('invalid input "Test Patient"')));
   const reply = await nurse.get('/account');
   assertRefused(reply, 500, 'serverError');
   assert.match(server.logs.join(), /request failed/);

@@ -29,10 +29,6 @@ export function createBackground(logger) {
     });
   }
 
-  function onStop(name, work) {
-    signal.addEventListener('abort', () => run(name, work));
-  }
-
   async function stop() {
     stopping.abort();
     while (underWay.size > 0) {
@@ -40,5 +36,5 @@ export function createBackground(logger) {
     }
   }
 
-  return {run, every, onStop, stop};
+  return {run, every, stop};
 }

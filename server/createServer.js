@@ -9,6 +9,9 @@ import {sweepExpired} from './sweepExpired.js';
 const KEEP_ALIVE_MS = 65 * SECOND_MS;
 // The app gives up on a call after this long.
 const DRAIN_MS = 10 * SECOND_MS;
+// A phone that loses its signal in the middle of an upload would otherwise hold its place for 5 minutes.
+const UPLOAD_MS = 30 * SECOND_MS;
+const UPLOAD_CHECK_MS = 5 * SECOND_MS;
 const IDLE_CHECK_MS = 50;
 const SWEEP_MS = 10 * MINUTE_MS;
 
@@ -25,7 +28,7 @@ export function createServer(services) {
   const background = createBackground(services.logger);
   const liveUpdates = createLiveUpdates({...services, background});
   const server = http.createServer(
-    {keepAliveTimeout: KEEP_ALIVE_MS},
+    {keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: UPLOAD_MS, connectionsCheckingInterval: UPLOAD_CHECK_MS},
     createApp({...services, background, liveUpdates}),
   );
   liveUpdates.attach(server);

@@ -6,9 +6,9 @@ import {sweepExpired} from './sweepExpired.js';
 
 const TABLES = ['sign_in_codes', 'passkey_challenges', 'sessions', 'rate_limits'];
 
-async function tablesWithRowsAfter(t, waitMs) {
+async function tablesWithRowsAfter(context, waitMs) {
   const server = await startServer({settings: {PASSKEY_ORIGIN: 'https://penlight.example'}});
-  t.after(server.stop);
+  context.after(server.stop);
   const {email} = await server.signIn();
   await server.post('/auth/code/request', {email});
   await server.post('/auth/passkey/options');
@@ -18,10 +18,10 @@ async function tablesWithRowsAfter(t, waitMs) {
   return TABLES.filter((_table, index) => results[index].rowCount > 0);
 }
 
-test('the sweep keeps live rows', async (t) => {
-  assert.deepEqual(await tablesWithRowsAfter(t, 0), TABLES);
+test('the sweep keeps live rows', async (context) => {
+  assert.deepEqual(await tablesWithRowsAfter(context, 0), TABLES);
 });
 
-test('the sweep removes expired rows', async (t) => {
-  assert.deepEqual(await tablesWithRowsAfter(t, 180 * DAY_MS), []);
+test('the sweep removes expired rows', async (context) => {
+  assert.deepEqual(await tablesWithRowsAfter(context, 180 * DAY_MS), []);
 });

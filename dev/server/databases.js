@@ -10,7 +10,7 @@ export function siblingUrl(databaseUrl, name) {
   return Object.assign(new URL(databaseUrl), {pathname: name}).href;
 }
 
-async function runOnce(databaseUrl, sql) {
+export async function runOnce(databaseUrl, sql) {
   const client = new pg.Client({connectionString: databaseUrl, connectionTimeoutMillis: CONNECT_TIMEOUT_MS});
   await client.connect();
   try {

@@ -9,14 +9,14 @@ import {seed} from './seed.js';
 import {STAND_INS} from './standIns.js';
 
 // Unlike production's, this logger shows an error's message.
-const logger = pino({level: 'warn', base: null, serializers: {error: pino.stdSerializers.err}});
+const devLogger = pino({level: 'warn', base: null, serializers: {error: pino.stdSerializers.err}});
 
 function merge(standIns, part) {
   return Object.assign({}, ...standIns.map((standIn) => standIn[part]));
 }
 
 /** The real server with test logins and stand-ins handed in. Gives the function that stops it. */
-export async function startDevServer(databaseUrl, environment = {}) {
+export async function startDevServer(databaseUrl, environment = {}, logger = devLogger) {
   const standIns = await Promise.all(STAND_INS.map((start) => start()));
   const settings = readSettings({
     PASSKEY_ORIGIN: `http://localhost:${PORTS.preview}`,

@@ -8,6 +8,11 @@ export async function selectUserId(database, email) {
   return rows[0]?.id;
 }
 
+/** Makes her calls take turns until the transaction ends. */
+export async function lockAccount(client, userId) {
+  await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+}
+
 /** Every other table with her data cascades from `users`. */
 export async function deleteAccount(database, userId) {
   await database.query(

@@ -10,7 +10,7 @@ export const TO_SIGN_IN = 'sign in to Penlight';
 export const TO_DELETE_ACCOUNT = 'delete your Penlight account';
 
 const CODE_MINUTES = 10;
-const MAX_TRIES = 5;
+const MOST_TRIES = 5;
 const SALT_BYTES = 16;
 
 /** There are only a million codes, so a fast hash would hide nothing. A code works only for the purpose its mail named. */
@@ -69,12 +69,12 @@ export function createCodeRedeemer(services) {
 
   return async function redeemCode({email, code, purpose, ip}, work) {
     await countIp(ip);
-    const stored = await takeTry(pool, {email, maxTries: MAX_TRIES, now: clock.now()});
+    const stored = await takeTry(pool, {email, maxTries: MOST_TRIES, now: clock.now()});
     if (!stored) {
       throw codeExpired();
     }
     if (!timingSafeEqual(await hashCode(code, purpose, stored.salt), stored.codeHash)) {
-      throw wrongCode(MAX_TRIES - stored.tries);
+      throw wrongCode(MOST_TRIES - stored.tries);
     }
     return inTransaction(pool, async (client) => {
       if (!(await deleteCode(client, {email, codeHash: stored.codeHash}))) {

@@ -141,7 +141,7 @@ test('anything but one plain address is refused', async () => {
   }
 });
 
-test('she is told when the mail could not be sent', async (t) => {
-  t.mock.method(server.services.mailer, 'sendMail', () => Promise.reject(new Error('Mailbox unavailable')));
+test('she is told when the mail could not be sent', async (context) => {
+  context.mock.method(server.services.mailer, 'sendMail', () => Promise.reject(new Error('Mailbox unavailable')));
   assertRefused(await server.post('/auth/code/request', {email: newEmail()}), 503, 'mailFailed');
 });

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-const MAX_EMAIL_LENGTH = 254;
+const MOST_EMAIL_LENGTH = 254;
 // A paste can bring invisible marks along with its spaces.
 const SPACES = /[\s\p{Cf}]/gu;
 
@@ -9,7 +9,7 @@ function typedText(tidy) {
 }
 
 export const emailSchema = typedText((text) => text.toLowerCase())
-  .pipe(z.string().max(MAX_EMAIL_LENGTH, `An email address has at most ${MAX_EMAIL_LENGTH} characters.`))
+  .pipe(z.string().max(MOST_EMAIL_LENGTH, `An email address has at most ${MOST_EMAIL_LENGTH} characters.`))
   .pipe(z.email('Enter an email address like name@example.com.'));
 
 export const codeSchema = typedText((text) => text.replace(/\p{Dash}/gu, '')).pipe(

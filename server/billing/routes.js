@@ -11,7 +11,7 @@ import {claimIfUnowned, selectPurchase, selectPurchasesOf} from './queries.js';
 
 export const PURCHASE_LIMIT = {name: 'purchases', max: 300, windowMs: MINUTE_MS};
 // Apple's holds three signed parts, each with its own certificate chain.
-const MAX_NOTIFICATION_BYTES = 128 * 1024;
+const MOST_NOTIFICATION_BYTES = 128 * 1024;
 
 function takePurchase(services) {
   const {pool, stores} = services;
@@ -40,7 +40,7 @@ function takeNotification(services, storeName) {
     if (id) {
       await checkPurchase(services, {store: storeName, id});
     }
-    response.sendStatus(204);
+    response.status(204).end();
   };
 }
 
@@ -66,7 +66,7 @@ export function billingRoutes(services) {
   for (const storeName of Object.keys(stores)) {
     router.post(
       `/billing/notifications/${storeName}`,
-      jsonBody(z.looseObject({}), {maxBytes: MAX_NOTIFICATION_BYTES}),
+      jsonBody(z.looseObject({}), {maxBytes: MOST_NOTIFICATION_BYTES}),
       takeNotification(services, storeName),
     );
   }

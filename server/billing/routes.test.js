@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {assertRefused} from '../../test/server/assertRefused.js';
 import {startServer} from '../../test/server/server.js';
 import {PURCHASE_LIMIT} from './routes.js';
 
@@ -39,4 +40,13 @@ test('too many purchases from one address get 429', async () => {
   await server.post('/billing/purchases', {});
   await server.pool.query('UPDATE rate_limits SET points = $1', [PURCHASE_LIMIT.max]);
   assert.equal((await server.post('/billing/purchases', {})).status, 429);
+});
+
+test("a store whose certificate can't be read answers 503 and names its settings", async (context) => {
+  const names = ['APP_ID', 'ISSUER_ID', 'KEY_ID', 'PRIVATE_KEY', 'ROOT_CERTIFICATE'];
+  const settings = Object.fromEntries(names.map((name) => [`APPLE_${name}`, '1']));
+  const misconfigured = await startServer({settings});
+  context.after(misconfigured.stop);
+  const reply = await misconfigured.post('/billing/purchases', {store: 'apple', proof: 'proof'});
+  assertRefused(reply, 503, 'notConfigured', /APPLE_ROOT_CERTIFICATE/);
 });

@@ -1,7 +1,8 @@
 import {SECOND_MS} from '../../common/time.js';
+import {APP_ID} from '../appId.js';
+import {Refusal} from '../http/Refusal.js';
 import {assertSettings} from '../http/requireSettings.js';
 
-const APP_ID = 'app.penlight.nurse';
 // Well under the app's 10 s, since one purchase can take more than one call.
 const STORE_TIMEOUT_MS = 4 * SECOND_MS;
 
@@ -34,7 +35,9 @@ export function createStores(settings, send = fetch) {
     let client;
     return () => {
       assertSettings(settings, neededSettings);
-      client ??= create();
+      client ??= create().catch(() => {
+        throw new Refusal(503, 'notConfigured', `The server can't use one of ${neededSettings.join(', ')}.`);
+      });
       return client;
     };
   }

@@ -1,9 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import pg from 'pg';
-import {SECOND_MS} from '../../common/time.js';
-
-const CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
-const KEEP_ALIVE_MS = 30 * SECOND_MS;
+import {connectionOptions} from '../database.js';
 
 /**
  * What the PostgreSQL adapter is given for a pool. It takes one connection to LISTEN on, and never gives a dropped
@@ -13,12 +10,7 @@ export function createAdapterPool({pool, settings, logger}, onListening) {
   let lastAttempt;
 
   async function connect() {
-    const client = new pg.Client({
-      connectionString: settings.DATABASE_URL,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
-    });
+    const client = new pg.Client(connectionOptions(settings.DATABASE_URL));
     client.on('error', (error) => logger.warn({error}, 'live updates lost their database connection'));
     // LISTEN is the only query that the adapter sends on it.
     client.once('drain', onListening);

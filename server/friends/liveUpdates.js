@@ -4,7 +4,7 @@ import {findSession} from '../auth/sessions.js';
 import {createAdapterPool} from './adapterPool.js';
 
 // A phone sends nothing but its token.
-const MAX_MESSAGE_BYTES = 4096;
+const MOST_MESSAGE_BYTES = 4096;
 
 function requireSession(services, adapterPool) {
   return async (socket, next) => {
@@ -29,7 +29,7 @@ export function createLiveUpdates(services) {
     adapter: createAdapter(adapterPool, {errorHandler}),
     transports: ['websocket'],
     serveClient: false,
-    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    maxHttpBufferSize: MOST_MESSAGE_BYTES,
   });
 
   io.use(requireSession(services, adapterPool));

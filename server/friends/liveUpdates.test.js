@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import {after, test} from 'node:test';
-import pg from 'pg';
 import {io} from 'socket.io-client';
+import {runOnce} from '../../dev/server/databases.js';
 import {ask, join, joinAsSeller, listsOf, post, titlesFor} from '../../test/server/community.js';
 import {startServer} from '../../test/server/server.js';
 
@@ -32,14 +32,12 @@ async function connect(context, copy, {token}) {
 }
 
 /** Ends every connection to this test's own database, as a restart of PostgreSQL would. */
-async function dropConnections(connectionString) {
-  const client = new pg.Client({connectionString});
-  await client.connect();
-  await client.query(
+function dropConnections(databaseUrl) {
+  return runOnce(
+    databaseUrl,
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
      WHERE datname = current_database() AND pid <> pg_backend_pid() AND backend_type = 'client backend'`,
   );
-  await client.end();
 }
 
 async function assertRequestCrossesCopies(receiver, socket) {

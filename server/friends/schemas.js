@@ -5,7 +5,7 @@ import roles from '../../json/roles.json' with {type: 'json'};
 
 export const personSchema = z.strictObject({userId: z.uuid().toLowerCase()});
 
-export const peopleSearchSchema = z.object({q: searchSchema.transform(withoutAtSign)});
+export const peopleSearchSchema = z.strictObject({q: searchSchema.transform(withoutAtSign)});
 
 // Only a subscriber's profile syncs, so the role comes with the handle.
 export const handleChoiceSchema = z.strictObject({

@@ -1,5 +1,5 @@
 import {Router} from 'express';
-import {Refusal} from '../http/Refusal.js';
+import {databaseDown} from '../http/Refusal.js';
 
 export function healthRoutes({pool, logger}) {
   const router = Router();
@@ -11,7 +11,7 @@ export function healthRoutes({pool, logger}) {
       await pool.query('SELECT 1');
     } catch (error) {
       logger.error({error}, 'health check failed');
-      throw new Refusal(503, 'databaseDown', "The server can't reach its database.");
+      throw databaseDown();
     }
     response.json({status: 'ok'});
   });

@@ -11,9 +11,9 @@ test('the health check passes while the database answers', async () => {
   assert.deepEqual([status, body], [200, {status: 'ok'}]);
 });
 
-test('the health check fails once the database is gone', async (t) => {
+test('the health check fails once the database is gone', async (context) => {
   const stranded = await startServer();
-  t.after(stranded.stop);
+  context.after(stranded.stop);
   await stranded.get('/health');
   await dropDatabase(stranded.databaseUrl);
   const {status, body} = await stranded.get('/health');

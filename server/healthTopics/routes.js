@@ -5,7 +5,7 @@ import {topicFor} from './topics.js';
 
 const NOT_A_CODE = 'Give one ICD-10-CM code, such as I50.9';
 
-const querySchema = z.object({
+const querySchema = z.strictObject({
   icd: z
     .string(NOT_A_CODE)
     .transform((code) => code.replace(/[\s.]/g, '').toUpperCase())

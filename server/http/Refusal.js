@@ -11,3 +11,7 @@ export class Refusal extends Error {
 export function notSignedIn() {
   return new Refusal(401, 'notSignedIn', 'Sign in to do this.');
 }
+
+export function databaseDown() {
+  return new Refusal(503, 'databaseDown', "The server can't reach its database. Try again in a moment.");
+}

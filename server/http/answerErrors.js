@@ -1,4 +1,5 @@
-import {notSignedIn, Refusal} from './Refusal.js';
+import {isOutage} from '../database.js';
+import {databaseDown, notSignedIn, Refusal} from './Refusal.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -20,6 +21,10 @@ function asRefusal(error) {
   return null;
 }
 
+function describeFailure(error) {
+  return isOutage(error) ? databaseDown() : new Refusal(500, 'serverError', 'The server failed. Try again.');
+}
+
 export function answerErrors({logger}) {
   return (error, request, response, _next) => {
     const refusal = asRefusal(error);
@@ -30,8 +35,7 @@ export function answerErrors({logger}) {
       response.destroy();
       return;
     }
-    const {status, code, message, details} =
-      refusal ?? new Refusal(500, 'serverError', 'The server failed. Try again.');
+    const {status, code, message, details} = refusal ?? describeFailure(error);
     if (details.retryAfterSeconds) {
       response.set('Retry-After', details.retryAfterSeconds);
     }

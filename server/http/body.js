@@ -3,7 +3,7 @@ import express from 'express';
 import {parse} from './parse.js';
 import {Refusal} from './Refusal.js';
 
-const DEFAULT_MAX_BYTES = 32 * 1024;
+const MOST_BYTES_BY_DEFAULT = 32 * 1024;
 
 function refusalFor(error) {
   switch (error.type) {
@@ -16,7 +16,7 @@ function refusalFor(error) {
   }
 }
 
-function readBody(createParser, {type, maxBytes = DEFAULT_MAX_BYTES}, check) {
+function readBody(createParser, {type, maxBytes = MOST_BYTES_BY_DEFAULT}, check) {
   const read = promisify(createParser({type, limit: maxBytes}));
   return async (request, response, next) => {
     await read(request, response).catch((error) => {

@@ -1,7 +1,7 @@
 import {Refusal} from './Refusal.js';
 
-const MAX_DEPTH = 20;
-const MAX_MESSAGE_LENGTH = 300;
+const MOST_DEPTH = 20;
+const MOST_MESSAGE_LENGTH = 300;
 
 /** PostgreSQL can store neither a NUL nor half of a surrogate pair. */
 function findUnstorable(value, path) {
@@ -11,8 +11,8 @@ function findUnstorable(value, path) {
     }
     return value.isWellFormed() ? null : {path, message: 'Text is not valid Unicode'};
   }
-  if (path.length > MAX_DEPTH) {
-    return {path, message: `Nested more than ${MAX_DEPTH} deep`};
+  if (path.length > MOST_DEPTH) {
+    return {path, message: `Nested more than ${MOST_DEPTH} deep`};
   }
   for (const [key, child] of Object.entries(value ?? {})) {
     const issue = findUnstorable(key, path) ?? findUnstorable(child, [...path, key]);
@@ -29,7 +29,7 @@ export function parse(schema, input) {
   const issue = error ? error.issues[0] : findUnstorable(data, []);
   if (issue) {
     const cause = issue.path.length > 0 ? `${issue.path.join('.')}: ${issue.message}` : issue.message;
-    throw new Refusal(400, 'badRequest', cause.slice(0, MAX_MESSAGE_LENGTH));
+    throw new Refusal(400, 'badRequest', cause.slice(0, MOST_MESSAGE_LENGTH));
   }
   return data;
 }

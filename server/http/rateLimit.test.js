@@ -12,9 +12,9 @@ function oncePerMinute(name) {
 }
 
 /** How many callers the server takes two forwarded addresses for. */
-async function countCallers(t, settings) {
+async function countCallers(context, settings) {
   const fresh = await startServer({settings});
-  t.after(fresh.stop);
+  context.after(fresh.stop);
   await fresh.post('/telemetry', {}, {'x-forwarded-for': '192.0.2.1'});
   await fresh.post('/telemetry', {}, {'x-forwarded-for': '192.0.2.2'});
   return (await fresh.pool.query('SELECT FROM rate_limits')).rowCount;
@@ -32,10 +32,10 @@ test("one caller's calls don't count against another", async () => {
   await assert.doesNotReject(count('colleague'));
 });
 
-test('a forwarded address is ignored by default', async (t) => {
-  assert.equal(await countCallers(t, {}), 1);
+test('a forwarded address is ignored by default', async (context) => {
+  assert.equal(await countCallers(context, {}), 1);
 });
 
-test('a forwarded address is the caller behind a trusted proxy', async (t) => {
-  assert.equal(await countCallers(t, {TRUSTED_PROXIES: '1'}), 2);
+test('a forwarded address is the caller behind a trusted proxy', async (context) => {
+  assert.equal(await countCallers(context, {TRUSTED_PROXIES: '1'}), 2);
 });

@@ -15,8 +15,8 @@ import {removeListing, selectListing, selectPage, updateStatus, upsertListing} f
 
 const POST_LIMIT = {name: 'listingPost', max: 30, windowMs: DAY_MS};
 
-const idSchema = z.object({id: z.uuid()});
-const browseSchema = z.object({
+const idSchema = z.strictObject({id: z.uuid()});
+const browseSchema = z.strictObject({
   q: searchSchema.optional(),
   category: z.enum(CATEGORIES).optional(),
   mine: z.stringbool().optional(),

@@ -1,8 +1,6 @@
 import {Router} from 'express';
+import {APP_ID} from '../appId.js';
 import {assertSettings} from '../http/requireSettings.js';
-
-// The bundle id on iOS, and the application id on Android.
-const APP_ID = 'app.penlight.nurse';
 
 /** The files by which iOS and Android learn that the app may use this site's passkeys. */
 export function associationRoutes({settings}) {

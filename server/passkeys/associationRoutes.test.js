@@ -33,9 +33,9 @@ test("Google's file lends sign-ins to the Android project's id under each certif
   });
 });
 
-test('without its setting, each passkey route answers 503 and names it', async (t) => {
+test('without its setting, each passkey route answers 503 and names it', async (context) => {
   const bare = await startServer({databaseUrl: server.databaseUrl});
-  t.after(bare.stop);
+  context.after(bare.stop);
   assertRefused(await bare.post('/auth/passkey/options'), 503, 'notConfigured', /PASSKEY_ORIGIN/);
   assertRefused(await bare.get('/.well-known/apple-app-site-association'), 503, 'notConfigured', /APPLE_TEAM_ID/);
   assertRefused(await bare.get('/.well-known/assetlinks.json'), 503, 'notConfigured', /ANDROID_CERT_FINGERPRINTS/);

@@ -43,11 +43,6 @@ export async function selectCredential(database, credentialId) {
   return rows[0];
 }
 
-/** Makes her registrations take turns, so that two at once can't both pass the limit. */
-export async function lockUser(client, userId) {
-  await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-}
-
 /** Undefined if the credential is already registered, to her or to anyone. */
 export async function insertPasskey(database, {userId, credential, name, now}) {
   const {rows} = await database.query(

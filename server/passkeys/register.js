@@ -1,18 +1,19 @@
 import {generateRegistrationOptions, verifyRegistrationResponse} from '@simplewebauthn/server';
 import {COSEALG, decodeAttestationObject, isoBase64URL} from '@simplewebauthn/server/helpers';
 import {parse as uuidBytes} from 'uuid';
+import {lockAccount} from '../account/queries.js';
 import {readAccount} from '../account/readAccount.js';
 import {inTransaction} from '../database.js';
 import {Refusal} from '../http/Refusal.js';
 import {beginCeremony, CEREMONY_MS, finishCeremony, relyingPartyId} from './ceremony.js';
-import {insertPasskey, lockUser, selectCredentialIds} from './queries.js';
+import {insertPasskey, selectCredentialIds} from './queries.js';
 
-const MAX_PASSKEYS = 20;
+const MOST_PASSKEYS = 20;
 const ALGORITHMS = [COSEALG.ES256, COSEALG.EdDSA, COSEALG.RS256];
 
 function assertRoomForAnother(credentialIds) {
-  if (credentialIds.length >= MAX_PASSKEYS) {
-    throw new Refusal(409, 'tooManyPasskeys', `An account holds ${MAX_PASSKEYS} passkeys. Remove one first.`);
+  if (credentialIds.length >= MOST_PASSKEYS) {
+    throw new Refusal(409, 'tooManyPasskeys', `An account holds ${MOST_PASSKEYS} passkeys. Remove one first.`);
   }
 }
 
@@ -58,7 +59,8 @@ export async function registerPasskey(services, userId, {credential, name}) {
     verifyNewCredential(credential, expectations),
   );
   const passkey = await inTransaction(services.pool, async (client) => {
-    await lockUser(client, userId);
+    // Without the lock, two registrations at once could both pass the limit.
+    await lockAccount(client, userId);
     assertRoomForAnother(await selectCredentialIds(client, userId));
     return insertPasskey(client, {userId, name, credential: registrationInfo.credential, now: services.clock.now()});
   });

@@ -11,7 +11,7 @@ import {createJobs} from './jobs.js';
 export const READINGS = {name: 'rhythm', max: 30, windowMs: HOUR_MS};
 export const PICTURE = {type: ['image/jpeg', 'image/png'], maxBytes: 5_000_000};
 
-const jobParams = z.object({jobId: z.uuid()});
+const jobParams = z.strictObject({jobId: z.uuid()});
 
 export function rhythmRoutes(services) {
   const jobs = createJobs(services);

@@ -1,27 +1,20 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {pictureFile} from '../../test/pictureFile.js';
 import {assertRefused} from '../../test/server/assertRefused.js';
+import {waitForJob} from '../../test/server/client.js';
 import {dumpTables} from '../../test/server/database.js';
-import {grantAccess} from '../../test/server/grantAccess.js';
+import {subscriber} from '../../test/server/grantAccess.js';
 import {startServer} from '../../test/server/server.js';
 import {blankPicture, stripPicture} from '../../test/stripPicture.js';
 import {KEPT_MS, MOST_PICTURES_HELD} from './jobs.js';
 import {deleteExpiredJobs} from './queries.js';
 import {PICTURE, READINGS} from './routes.js';
 
-const POLL_MS = 20;
 const STRIP = await pictureFile(stripPicture({rateBpm: 75}));
 
 const server = await startServer();
 after(server.stop);
-
-async function subscriber(of = server) {
-  const nurse = await of.signIn();
-  await grantAccess(of, nurse.id);
-  return nurse;
-}
 
 async function serverThatReads(context, readRhythm) {
   const other = await startServer({databaseUrl: server.databaseUrl, readRhythm});
@@ -33,9 +26,8 @@ function send(nurse, bytes = STRIP) {
   return nurse.post('/rhythm/analyze', bytes, {'Content-Type': 'image/jpeg'});
 }
 
-async function poll(nurse, jobId) {
-  const reply = await nurse.get(`/rhythm/analyze/${jobId}`);
-  return reply.status === 202 ? sleep(POLL_MS).then(() => poll(nurse, jobId)) : reply;
+function poll(nurse, jobId) {
+  return waitForJob(nurse, `/rhythm/analyze/${jobId}`);
 }
 
 async function analyze(nurse, bytes) {
@@ -45,12 +37,12 @@ async function analyze(nurse, bytes) {
 }
 
 test('a strip is read', async () => {
-  const {status, body} = await analyze(await subscriber());
+  const {status, body} = await analyze(await subscriber(server));
   assert.deepEqual([status, body.label, body.rateBpm], [200, 'sinus', 75]);
 });
 
 test('a blank page is not found', async () => {
-  const {body} = await analyze(await subscriber(), await pictureFile(blankPicture()));
+  const {body} = await analyze(await subscriber(server), await pictureFile(blankPicture()));
   assert.deepEqual([body.found, body.reason], [false, 'noStrip']);
 });
 
@@ -63,39 +55,39 @@ test('a reading needs a subscription', async () => {
 });
 
 test('a file that is not a picture is refused', async () => {
-  assertRefused(await analyze(await subscriber(), Buffer.from('Shift notes')), 400, 'notAnImage');
+  assertRefused(await analyze(await subscriber(server), Buffer.from('Shift notes')), 400, 'notAnImage');
 });
 
 test('an empty file is refused', async () => {
-  assertRefused(await analyze(await subscriber(), Buffer.alloc(0)), 400, 'notAnImage');
+  assertRefused(await analyze(await subscriber(server), Buffer.alloc(0)), 400, 'notAnImage');
 });
 
 test('a picture that is cut short is refused', async () => {
-  assertRefused(await analyze(await subscriber(), STRIP.subarray(0, STRIP.length / 2)), 400, 'damagedImage');
+  assertRefused(await analyze(await subscriber(server), STRIP.subarray(0, STRIP.length / 2)), 400, 'damagedImage');
 });
 
 test('a file over the limit is refused', async () => {
-  assertRefused(await send(await subscriber(), Buffer.alloc(PICTURE.maxBytes + 1)), 413, 'tooLarge');
+  assertRefused(await send(await subscriber(server), Buffer.alloc(PICTURE.maxBytes + 1)), 413, 'tooLarge');
 });
 
 test('a small file of too many pixels is refused', async () => {
   const file = await pictureFile({width: 3000, height: 2000, pixels: new Uint8Array(4 * 3000 * 2000)}, 'png');
-  assertRefused(await analyze(await subscriber(), file), 400, 'imageTooLarge', /4.2 megapixels/);
+  assertRefused(await analyze(await subscriber(server), file), 400, 'imageTooLarge', /4.2 megapixels/);
 });
 
 test('only the sender can fetch a result', async () => {
-  const {body} = await analyze(await subscriber());
-  assertRefused(await poll(await subscriber(), body.jobId), 404, 'noSuchJob');
+  const {body} = await analyze(await subscriber(server));
+  assertRefused(await poll(await subscriber(server), body.jobId), 404, 'noSuchJob');
 });
 
 test('a result whose reply was lost can be fetched again', async () => {
-  const nurse = await subscriber();
+  const nurse = await subscriber(server);
   const {body} = await analyze(nurse);
   assert.deepEqual((await poll(nurse, body.jobId)).body, body);
 });
 
 test('a minute later, nothing is left of a reading', async () => {
-  const nurse = await subscriber();
+  const nurse = await subscriber(server);
   const {body} = await analyze(nurse);
   server.clock.advance(KEPT_MS);
   assertRefused(await poll(nurse, body.jobId), 404, 'noSuchJob');

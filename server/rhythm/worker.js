@@ -5,8 +5,8 @@ import {analyze} from '../../common/rhythm/analyze.js';
 import {decodeImage} from './decodeImage.js';
 
 // The app sends at most 2000 by 2000. A much larger picture would take more memory than the rest of the server.
-const MAX_PIXELS = 4_200_000;
-const TOO_MANY_PIXELS = {error: 'imageTooLarge', message: `The picture is over ${MAX_PIXELS / 1e6} megapixels.`};
+const MOST_PIXELS = 4_200_000;
+const TOO_MANY_PIXELS = {error: 'imageTooLarge', message: `The picture is over ${MOST_PIXELS / 1e6} megapixels.`};
 
 // sharp would otherwise try its other decoders on a file's header.
 sharp.block({operation: ['VipsForeignLoad']});
@@ -15,7 +15,7 @@ sharp.unblock({operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffe
 async function hasTooManyPixels(file) {
   try {
     const {width, height} = await sharp(file).metadata();
-    return width * height > MAX_PIXELS;
+    return width * height > MOST_PIXELS;
   } catch {
     // decodeImage says what is wrong with a file whose header can't be read.
     return false;

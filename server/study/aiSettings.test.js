@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {assertRefused} from '../../test/server/assertRefused.js';
+import {subscriber} from '../../test/server/grantAccess.js';
 import {startServerWithAi, study} from '../../test/server/serverWithAi.js';
 
-const {ai, aiUrl, subscriber, startCopy, stop} = await startServerWithAi();
+const {ai, aiUrl, startCopy, stop} = await startServerWithAi();
 after(stop);
 
 async function studyWith(settings) {

@@ -2,7 +2,7 @@ import axios from 'axios';
 import {readLesson} from './lessons.js';
 import {chatRequest} from './prompt.js';
 
-const MAX_REPLY_BYTES = 256 * 1024;
+const MOST_REPLY_BYTES = 256 * 1024;
 
 function failureOf(error) {
   const status = error.response?.status;
@@ -25,7 +25,7 @@ export async function askAi({url, model, key, timeoutMs, extraBody}, lesson, sto
     const {data} = await axios.post(url, body, {
       headers: key ? {Authorization: `Bearer ${key}`} : {},
       signal: AbortSignal.any([deadline, stopSignal]),
-      maxContentLength: MAX_REPLY_BYTES,
+      maxContentLength: MOST_REPLY_BYTES,
       // Her topic goes to the operator's address and nowhere else.
       maxRedirects: 0,
       proxy: false,

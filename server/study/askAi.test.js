@@ -3,9 +3,10 @@ import {after, test} from 'node:test';
 import {completion} from '../../dev/server/devAi.js';
 import samples from '../../dev/server/devAiLessons.json' with {type: 'json'};
 import {assertRefused} from '../../test/server/assertRefused.js';
+import {subscriber} from '../../test/server/grantAccess.js';
 import {startServerWithAi, study} from '../../test/server/serverWithAi.js';
 
-const {ai, subscriber, startCopy, stop} = await startServerWithAi();
+const {server, ai, startCopy, stop} = await startServerWithAi();
 after(stop);
 
 const WHOLE_QUIZ = JSON.stringify(samples.quiz);
@@ -17,7 +18,7 @@ function quizWith(changes) {
 
 async function studyWhenAi(respond) {
   ai.answer = (_request, response) => respond(response);
-  return study(await subscriber());
+  return study(await subscriber(server));
 }
 
 const MALFORMED = {
@@ -67,9 +68,9 @@ test('an AI server that hangs up is unavailable', async () => {
   assertRefused(await studyWhenAi((response) => response.destroy()), 503, 'aiUnavailable');
 });
 
-test('a reply that never ends is too slow', async (t) => {
+test('a reply that never ends is too slow', async (context) => {
   const impatient = await startCopy({AI_TIMEOUT_SECONDS: '0.1'});
-  t.after(impatient.stop);
+  context.after(impatient.stop);
   ai.answer = (_request, response) => response.write(' ');
   assertRefused(await study(await subscriber(impatient)), 503, 'aiTooSlow');
 });

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
 import {assertRefused} from '../../test/server/assertRefused.js';
-import {QUIZ, startServerWithAi, waitForJob} from '../../test/server/serverWithAi.js';
+import {subscriber} from '../../test/server/grantAccess.js';
+import {QUIZ, startServerWithAi, waitForLesson} from '../../test/server/serverWithAi.js';
 import {ALIVE_MS} from './jobs.js';
 import {insertJobWithinLimit, keepJobsAlive} from './queries.js';
 
-const {server, ai, subscriber, startCopy, resetAi, stop} = await startServerWithAi();
+const {server, ai, startCopy, resetAi, stop} = await startServerWithAi();
 beforeEach(resetAi);
 after(stop);
 
@@ -17,18 +18,18 @@ function jobOfAnotherCopy(nurse) {
 
 test('calls answer 202 while the model is still writing', async () => {
   ai.answer = () => {};
-  const nurse = await subscriber();
+  const nurse = await subscriber(server);
   const started = await nurse.post('/study', QUIZ);
   const polled = await nurse.get(`/study/${started.body.jobId}`);
   assert.deepEqual([started.status, polled.status], [202, 202]);
 });
 
-test('a job started on one copy of the server is read from another', async (t) => {
+test('a job started on one copy of the server is read from another', async (context) => {
   const copy = await startCopy();
-  t.after(copy.stop);
+  context.after(copy.stop);
   const nurse = await subscriber(copy);
   const {body} = await nurse.post('/study', QUIZ);
-  assert.equal((await waitForJob(await server.signIn(nurse.email), body.jobId)).status, 200);
+  assert.equal((await waitForLesson(await server.signIn(nurse.email), body.jobId)).status, 200);
 });
 
 test('a job whose server is stopped ends in a retry', async () => {
@@ -37,25 +38,25 @@ test('a job whose server is stopped ends in a retry', async () => {
   const nurse = await subscriber(copy);
   const {body} = await nurse.post('/study', QUIZ);
   await copy.stop();
-  assertRefused(await waitForJob(await server.signIn(nurse.email), body.jobId), 503, 'interrupted', /Try again/);
+  assertRefused(await waitForLesson(await server.signIn(nurse.email), body.jobId), 503, 'interrupted', /Try again/);
 });
 
 test('a job whose server died ends in a retry', async () => {
-  const nurse = await subscriber();
+  const nurse = await subscriber(server);
   const jobId = await jobOfAnotherCopy(nurse);
   server.clock.advance(ALIVE_MS);
   assertRefused(await nurse.get(`/study/${jobId}`), 503, 'interrupted', /Try again/);
 });
 
 test('a job whose server died doesn’t count toward the limit', async () => {
-  const nurse = await subscriber();
+  const nurse = await subscriber(server);
   await jobOfAnotherCopy(nurse);
   server.clock.advance(ALIVE_MS);
   assert.ok(await jobOfAnotherCopy(nurse));
 });
 
 test('a heartbeat keeps a long job running', async () => {
-  const nurse = await subscriber();
+  const nurse = await subscriber(server);
   const jobId = await jobOfAnotherCopy(nurse);
   server.clock.advance(ALIVE_MS);
   await keepJobsAlive(server.pool, [jobId], server.clock.now() + ALIVE_MS);

@@ -3,7 +3,7 @@ import roles from '../../json/roles.json' with {type: 'json'};
 import {LESSONS} from './lessons.js';
 
 // With the prompt, this fits Ollama's default context of 4,096 tokens.
-const MAX_TOKENS = 2500;
+const MOST_TOKENS = 2500;
 const TEMPERATURE = 0.5;
 
 const PITCH_BY_GROUP = {
@@ -30,7 +30,7 @@ export function chatRequest({kind, role, topic}) {
       {role: 'user', content: topic},
     ],
     response_format: {type: 'json_schema', json_schema: {name: kind, schema: z.toJSONSchema(LESSONS[kind].schema)}},
-    max_tokens: MAX_TOKENS,
+    max_tokens: MOST_TOKENS,
     temperature: TEMPERATURE,
     stream: false,
   };

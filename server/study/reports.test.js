@@ -2,15 +2,16 @@ import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
 import {assertRefused} from '../../test/server/assertRefused.js';
 import {dumpTables} from '../../test/server/database.js';
+import {subscriber} from '../../test/server/grantAccess.js';
 import {startServerWithAi, study} from '../../test/server/serverWithAi.js';
 import {deleteJobsBefore, selectStudyReports} from './queries.js';
 
-const {server, subscriber, stop} = await startServerWithAi();
+const {server, stop} = await startServerWithAi();
 beforeEach(() => server.pool.query('DELETE FROM study_reports'));
 after(stop);
 
 async function finishedLesson(kind) {
-  const nurse = await subscriber();
+  const nurse = await subscriber(server);
   const {body} = await study(nurse, {kind});
   const path = `/study/${body.jobId}/report`;
   return {nurse, path, report: (fields) => nurse.post(path, {reason: 'wrong', ...fields})};
@@ -44,7 +45,7 @@ test('a question that isn’t in the quiz can’t be reported', async () => {
 
 test('she can’t report another nurse’s lesson', async () => {
   const {path} = await finishedLesson('explanation');
-  const other = await subscriber();
+  const other = await subscriber(server);
   assertRefused(await other.post(path, {reason: 'wrong'}), 404, 'noSuchJob');
 });
 

@@ -27,13 +27,13 @@ const FAILURES = {
   interrupted: 'The server restarted before the reply was ready. Try again.',
 };
 
-const lessonSchema = z.object({
+const lessonSchema = z.strictObject({
   kind: z.enum(Object.keys(LESSONS)),
   role: z.enum(roles.map(({id}) => id)),
   topic: z.string(),
 });
-const reportSchema = z.object({reason: z.enum(REPORT_REASONS), question: z.int().optional()});
-const jobParams = z.object({jobId: z.uuid()});
+const reportSchema = z.strictObject({reason: z.enum(REPORT_REASONS), question: z.int().optional()});
+const jobParams = z.strictObject({jobId: z.uuid()});
 
 function filtered(text) {
   const {topic, error} = filterTopic(text);

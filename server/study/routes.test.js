@@ -5,9 +5,10 @@ import {DAY_MS} from '../../common/time.js';
 import samples from '../../dev/server/devAiLessons.json' with {type: 'json'};
 import {assertRefused} from '../../test/server/assertRefused.js';
 import {dumpTables} from '../../test/server/database.js';
+import {subscriber} from '../../test/server/grantAccess.js';
 import {QUIZ, startServerWithAi, study} from '../../test/server/serverWithAi.js';
 
-const {server, ai, subscriber, resetAi, stop} = await startServerWithAi();
+const {server, ai, resetAi, stop} = await startServerWithAi();
 beforeEach(resetAi);
 after(stop);
 
@@ -16,7 +17,7 @@ function studyAtOnce(nurse, times) {
 }
 
 test('each question’s right answer is still right after the shuffle', async () => {
-  const {body} = await study(await subscriber());
+  const {body} = await study(await subscriber(server));
   assert.deepEqual(
     body.questions.map(({choices, correctIndex}) => choices[correctIndex]),
     samples.quiz.questions.map(({correctAnswer}) => correctAnswer),
@@ -24,37 +25,37 @@ test('each question’s right answer is still right after the shuffle', async ()
 });
 
 test('an explanation comes back as the model wrote it', async () => {
-  const {body} = await study(await subscriber(), {kind: 'explanation'});
+  const {body} = await study(await subscriber(server), {kind: 'explanation'});
   assert.equal(body.explanation, samples.explanation.explanation);
 });
 
 test('the model is told her role', async () => {
-  await study(await subscriber(), {role: 'cna'});
+  await study(await subscriber(server), {role: 'cna'});
   assert.match(ai.requests[0].body.messages[0].content, /Certified nursing assistant.*plain words/);
 });
 
 test('the model is given the schema', async () => {
-  await study(await subscriber());
+  await study(await subscriber(server));
   assert.equal(ai.requests[0].body.response_format.json_schema.schema.properties.questions.minItems, 5);
 });
 
 test('names and digits that reach the server don’t reach the model', async () => {
-  await study(await subscriber(), {topic: 'mrs brown in 412 has chf'});
+  await study(await subscriber(server), {topic: 'mrs brown in 412 has chf'});
   assert.equal(ai.requests[0].body.messages[1].content, 'in has chf');
 });
 
 test('a name that reaches the server is neither stored nor logged', async () => {
-  await study(await subscriber(), {topic: 'mrs brown has chf'});
+  await study(await subscriber(server), {topic: 'mrs brown has chf'});
   assert.doesNotMatch((await dumpTables(server.pool)) + server.logs.join(''), /brown/i);
 });
 
 test('a topic with nothing left is refused', async () => {
-  assertRefused(await study(await subscriber(), {topic: 'Mrs. Brown, 412'}), 400, 'emptyTopic');
+  assertRefused(await study(await subscriber(server), {topic: 'Mrs. Brown, 412'}), 400, 'emptyTopic');
 });
 
-for (const [field, value] of Object.entries({topic: 'pain '.repeat(100), role: 'wizard', kind: 'poem'})) {
+for (const [field, value] of Object.entries({topic: 'pain '.repeat(100), role: 'wizard', kind: 'poem', room: '412'})) {
   test(`a bad ${field} is refused by name`, async () => {
-    assertRefused(await study(await subscriber(), {[field]: value}), 400, 'badRequest', new RegExp(field));
+    assertRefused(await study(await subscriber(server), {[field]: value}), 400, 'badRequest', new RegExp(field));
   });
 }
 
@@ -67,18 +68,18 @@ test('study needs a subscription', async () => {
 });
 
 test('she can’t read another nurse’s job', async () => {
-  const {body} = await study(await subscriber());
-  const other = await subscriber();
+  const {body} = await study(await subscriber(server));
+  const other = await subscriber(server);
   assertRefused(await other.get(`/study/${body.jobId}`), 404, 'noSuchJob');
 });
 
 test('calls made at once can’t pass the daily limit', async () => {
-  const replies = await studyAtOnce(await subscriber(), DAILY_LIMIT + 3);
+  const replies = await studyAtOnce(await subscriber(server), DAILY_LIMIT + 3);
   assert.equal(replies.filter(({body}) => body.error === 'dailyLimit').length, 3);
 });
 
 test('failed jobs don’t count toward the limit', async () => {
-  const nurse = await subscriber();
+  const nurse = await subscriber(server);
   ai.answer = (_request, response) => response.sendStatus(503);
   await studyAtOnce(nurse, DAILY_LIMIT);
   resetAi();
@@ -86,7 +87,7 @@ test('failed jobs don’t count toward the limit', async () => {
 });
 
 test('the limit lifts after 24 hours', async () => {
-  const nurse = await subscriber();
+  const nurse = await subscriber(server);
   await studyAtOnce(nurse, DAILY_LIMIT);
   server.clock.advance(DAY_MS);
   assert.equal((await study(nurse)).status, 200);

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {subscriber} from '../../test/server/grantAccess.js';
 import {startServer} from '../../test/server/server.js';
-import {ceChange, changeOf, subscriber} from '../../test/server/syncChanges.js';
+import {ceChange, changeOf} from '../../test/server/syncChanges.js';
 
 const server = await startServer();
 after(server.stop);
@@ -33,7 +34,7 @@ for (const [name, [change, cause]] of Object.entries(BAD_CHANGES)) {
   });
 }
 
-for (const cursor of ['abc', '-1', '1.5', '99999999999']) {
+for (const cursor of ['abc', '-1', '1.5', '99999999999999999999']) {
   test(`the cursor ${cursor} gets a 400`, async () => {
     const nurse = await subscriber(server);
     assert.equal((await nurse.get(`/sync?cursor=${cursor}`)).status, 400);
@@ -73,8 +74,9 @@ async function accountWith200Templates() {
 
 test('a call that would overfill a kind gets a 409, and nothing of it is stored', async () => {
   const nurse = await accountWith200Templates();
+  const {cursor} = (await nurse.get('/sync')).body;
   assert.equal((await nurse.put('/sync', {changes: [ceChange('one'), templateChange('extra')]})).status, 409);
-  assert.deepEqual((await nurse.get('/sync?cursor=200')).body.records, []);
+  assert.deepEqual((await nurse.get(`/sync?cursor=${cursor}`)).body.records, []);
 });
 
 test('deleting a record makes room for another', async () => {

@@ -9,26 +9,22 @@ export async function selectPageAndPurchases(database, userId, cursor) {
                 page AS (SELECT kind, id, revision, record FROM synced_records
                          WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT ${RECORDS_PER_PAGE})
            SELECT (SELECT coalesce(json_agg(hers), '[]') FROM hers) AS purchases,
-                  (SELECT coalesce(json_agg(page ORDER BY revision), '[]') FROM page) AS records`,
+                  (SELECT coalesce(json_agg(page ORDER BY revision), '[]') FROM page) AS records,
+                  (SELECT coalesce(max(revision), 0)::float8 FROM given_revisions
+                   WHERE user_id = $1 AND revision <= $2) AS "knownCursor"`,
     values: [userId, cursor],
   });
-  return {records: rows[0].records, purchases: rows[0].purchases.map(toPurchase)};
-}
-
-/** Makes her phones take turns until the transaction ends. False if the account is gone. */
-export async function lockAccount(client, userId) {
-  const {rowCount} = await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-  return rowCount === 1;
+  return {...rows[0], purchases: rows[0].purchases.map(toPurchase)};
 }
 
 export async function selectLastRevision(database, userId) {
-  const {rows} = await database.query('SELECT max(revision) FROM synced_records WHERE user_id = $1', [userId]);
+  const {rows} = await database.query('SELECT max(revision)::float8 FROM synced_records WHERE user_id = $1', [userId]);
   return rows[0].max ?? 0;
 }
 
 export async function selectRecords(database, userId, wanted) {
   const {rows} = await database.query(
-    `SELECT kind, id, revision, record, writers FROM synced_records
+    `SELECT kind, id, revision::float8, record, writers FROM synced_records
      JOIN unnest($2::text[], $3::text[]) AS wanted (kind, id) USING (kind, id)
      WHERE user_id = $1`,
     [userId, wanted.map(({kind}) => kind), wanted.map(({id}) => id)],
@@ -38,11 +34,15 @@ export async function selectRecords(database, userId, wanted) {
 
 export async function upsertRecords(database, userId, rows) {
   await database.query(
-    `INSERT INTO synced_records (user_id, kind, id, revision, record, writers)
-     SELECT $1, given.* FROM jsonb_to_recordset($2)
-       AS given (kind text, id text, revision integer, record jsonb, writers jsonb)
-     ON CONFLICT (user_id, kind, id) DO UPDATE
-       SET revision = excluded.revision, record = excluded.record, writers = excluded.writers`,
+    `WITH saved AS (
+       INSERT INTO synced_records (user_id, kind, id, revision, record, writers)
+       SELECT $1, sent.* FROM jsonb_to_recordset($2)
+         AS sent (kind text, id text, revision bigint, record jsonb, writers jsonb)
+       ON CONFLICT (user_id, kind, id) DO UPDATE
+         SET revision = excluded.revision, record = excluded.record, writers = excluded.writers
+       RETURNING user_id, revision
+     )
+     INSERT INTO given_revisions (user_id, revision) SELECT * FROM saved`,
     [userId, JSON.stringify(rows)],
   );
 }

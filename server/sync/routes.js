@@ -1,7 +1,7 @@
 import {Router} from 'express';
 import {z} from 'zod';
 import {changesSchema} from '../../common/sync/changes.js';
-import {MOST_BYTES_PER_CALL, RECORDS_PER_PAGE} from '../../common/sync/limits.js';
+import {MOST_BYTES_PER_CALL} from '../../common/sync/limits.js';
 import {MINUTE_MS} from '../../common/time.js';
 import {requireUser} from '../auth/requireUser.js';
 import {assertAccess, requireAccess} from '../billing/requireAccess.js';
@@ -9,10 +9,11 @@ import {inTransaction} from '../database.js';
 import {jsonBody} from '../http/body.js';
 import {parse} from '../http/parse.js';
 import {limitByUser} from '../http/rateLimit.js';
+import {describePage} from './describePage.js';
 import {selectPageAndPurchases} from './queries.js';
 import {storeChanges} from './storeChanges.js';
 
-const pageSchema = z.strictObject({cursor: z.coerce.number().pipe(z.int32().min(0)).default(0)});
+const pageSchema = z.strictObject({cursor: z.coerce.number().pipe(z.int().min(0)).default(0)});
 
 export function syncRoutes(services) {
   const {pool, clock} = services;
@@ -20,9 +21,9 @@ export function syncRoutes(services) {
 
   router.get('/sync', requireUser(services), async (request, response) => {
     const {cursor} = parse(pageSchema, request.query);
-    const {records, purchases} = await selectPageAndPurchases(pool, request.userId, cursor);
+    const {purchases, ...page} = await selectPageAndPurchases(pool, request.userId, cursor);
     assertAccess(purchases, clock.now());
-    response.json({records, cursor: records.at(-1)?.revision ?? cursor, hasMore: records.length === RECORDS_PER_PAGE});
+    response.json(describePage({...page, cursor}));
   });
 
   router.put(
@@ -32,7 +33,8 @@ export function syncRoutes(services) {
     limitByUser(services, {name: 'sync', max: 120, windowMs: MINUTE_MS}),
     jsonBody(changesSchema, {maxBytes: MOST_BYTES_PER_CALL}),
     async ({userId, body}, response) => {
-      response.json({records: await inTransaction(pool, (client) => storeChanges(client, userId, body.changes))});
+      const records = await inTransaction(pool, (client) => storeChanges(client, userId, body.changes, clock.now()));
+      response.json({records});
     },
   );
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {grantAccess} from '../../test/server/grantAccess.js';
+import {grantAccess, subscriber} from '../../test/server/grantAccess.js';
 import {startServer} from '../../test/server/server.js';
-import {ceChange, changeOf, subscriber} from '../../test/server/syncChanges.js';
+import {ceChange, changeOf} from '../../test/server/syncChanges.js';
 
 const server = await startServer();
 after(server.stop);
@@ -16,8 +16,8 @@ test('a record that is put can be got', async () => {
   const change = ceChange('one', {title: "Robert'); DROP TABLE users; -- 👍"});
   await put(nurse, change);
   assert.deepEqual(await page(nurse), {
-    records: [{kind: 'ceEntries', id: 'one', revision: 1, record: change.record}],
-    cursor: 1,
+    records: [{kind: 'ceEntries', id: 'one', revision: server.clock.now(), record: change.record}],
+    cursor: server.clock.now(),
     hasMore: false,
   });
 });
@@ -33,9 +33,9 @@ test('a cursor leaves out what the phone already has', async () => {
 test('a deletion leaves a tombstone', async () => {
   const nurse = await subscriber(server);
   const change = ceChange('one');
-  await put(nurse, change);
-  await put(nurse, {...change, record: null, revision: 1, editCount: 2});
-  assert.deepEqual((await page(nurse)).records, [{kind: 'ceEntries', id: 'one', revision: 2, record: null}]);
+  const [{revision}] = (await put(nurse, change)).body.records;
+  await put(nurse, {...change, record: null, revision, editCount: 2});
+  assert.deepEqual((await page(nurse)).records, [{kind: 'ceEntries', id: 'one', revision: revision + 1, record: null}]);
 });
 
 test('a repeated call gets the same answer', async () => {

@@ -7,3 +7,9 @@ export function grantAccess({pool, clock}, userId, changes = {}) {
   const paidYear = {tier: 'pro', status: 'active', periodEnd, accessUntil: periodEnd, checkedAt: clock.now()};
   return savePurchase(pool, {store: 'test', id: userId, accountId: userId, ...paidYear, ...changes});
 }
+
+export async function subscriber(server) {
+  const nurse = await server.signIn();
+  await grantAccess(server, nurse.id);
+  return nurse;
+}

@@ -1,5 +1,8 @@
 import {randomBytes} from 'node:crypto';
 
+// No test sends mail there.
+export const MAIL_SETTINGS = {SMTP_URL: 'smtp://mail.invalid', MAIL_FROM: 'penlight@example.com'};
+
 /** An address that no other test has used. */
 export function newEmail() {
   return `nurse-${randomBytes(5).toString('hex')}@example.com`;

@@ -7,10 +7,7 @@ import {createServices} from '../../server/services.js';
 import {readSettings} from '../../server/settings.js';
 import {createClient} from './client.js';
 import {createTestDatabase} from './database.js';
-import {newEmail} from './mail.js';
-
-// Mail is caught before it would be sent there.
-const MAIL_SETTINGS = {SMTP_URL: 'smtp://mail.invalid', MAIL_FROM: 'penlight@example.com'};
+import {MAIL_SETTINGS, newEmail} from './mail.js';
 
 function createStoppedClock() {
   let time = Date.now();

@@ -1,6 +1,5 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import {answerWithSample, startAiStandIn} from '../../dev/server/devAi.js';
-import {grantAccess} from './grantAccess.js';
+import {waitForJob} from './client.js';
 import {startServer} from './server.js';
 
 export const QUIZ = {kind: 'quiz', role: 'rn', topic: 'heart failure'};
@@ -13,12 +12,6 @@ export async function startServerWithAi(settings) {
     return ai.answer(request, response);
   });
   const server = await startServer({settings: {AI_URL: standIn.url, ...settings}});
-
-  async function subscriber(copy = server) {
-    const nurse = await copy.signIn();
-    await grantAccess(copy, nurse.id);
-    return nurse;
-  }
 
   function startCopy(ownSettings) {
     return startServer({databaseUrl: server.databaseUrl, settings: {AI_URL: standIn.url, ...ownSettings}});
@@ -33,16 +26,15 @@ export async function startServerWithAi(settings) {
     await standIn.stop();
   }
 
-  return {server, ai, aiUrl: standIn.url, subscriber, startCopy, resetAi, stop};
+  return {server, ai, aiUrl: standIn.url, startCopy, resetAi, stop};
 }
 
-export async function waitForJob(nurse, jobId) {
-  const reply = await nurse.get(`/study/${jobId}`);
-  return reply.status === 202 ? sleep(10).then(() => waitForJob(nurse, jobId)) : reply;
+export function waitForLesson(nurse, jobId) {
+  return waitForJob(nurse, `/study/${jobId}`);
 }
 
 /** Asks as the app does, and gives the last reply. */
 export async function study(nurse, changes) {
   const started = await nurse.post('/study', {...QUIZ, ...changes});
-  return started.status === 202 ? waitForJob(nurse, started.body.jobId) : started;
+  return started.status === 202 ? waitForLesson(nurse, started.body.jobId) : started;
 }

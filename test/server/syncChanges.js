@@ -1,11 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {grantAccess} from './grantAccess.js';
-
-export async function subscriber(server) {
-  const nurse = await server.signIn();
-  await grantAccess(server, nurse.id);
-  return nurse;
-}
 
 /** What a phone sends for a record that it has just made. */
 export function changeOf(kind, record) {

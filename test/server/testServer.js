@@ -13,8 +13,8 @@ function takeTelemetry({body}) {
 export function createTestServer() {
   const server = createMemoryServer();
   const mailedCodes = addAccountRoutes(server);
-  const syncedRows = addSyncRoutes(server);
+  const {syncedRows, backUpSync} = addSyncRoutes(server);
   addPasskeyRoutes(server);
   server.route('POST /telemetry', takeTelemetry, {isOpen: true});
-  return {...server, mailedCodes, syncedRows};
+  return {...server, mailedCodes, syncedRows, backUpSync};
 }
