@@ -3,7 +3,7 @@ import {ERROR_CODES, EVENTS, MAX_EVENTS, SCREENS, TIERS} from './telemetryLists.
 
 export {ERROR_CODES, EVENTS, MAX_EVENTS};
 
-export const telemetryEventSchema = z.strictObject({
+const telemetryEventSchema = z.strictObject({
   event: z.enum(EVENTS),
   tier: z.enum(TIERS),
   screen: z.enum(SCREENS).optional(),

@@ -5,6 +5,11 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Doses and labs are timed to the minute, as they are charted. */
+export function startOfMinute(time) {
+  return time - (time % MINUTE_MS);
+}
+
 export function formatTime(time) {
   return dayjs(time).format('HH:mm');
 }

@@ -1,8 +1,8 @@
 import {Column} from '../components/Layout.js';
 import {useDosesOf} from '../medTimer/useDoses.js';
-import {CardLine} from './CardLine.js';
+import {CardLine} from '../patients/CardLine.js';
+import {CARD_ROWS} from '../patients/cardRows.js';
 import {CriticalLabs} from './labs/CriticalLabs.js';
-import {CARD_ROWS} from './rows/rows.js';
 
 /** What she mustn't have to scroll for. */
 export function SheetFlags({slot}) {

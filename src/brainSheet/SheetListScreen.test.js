@@ -93,3 +93,9 @@ test('when a subscription ends mid-shift, New leads to the Paywall', async () =>
   await tap('New');
   expect(await findControl(/Restore/)).toBeOnTheScreen();
 });
+
+test('when a subscription ends mid-shift, a patient added in the free Med Timer gets no sheet', async () => {
+  await openList({paid: false, slots: [testSlot(), testSlot({letter: 'B', isBare: true})]});
+  expect(screen.getByText('Patient A')).toBeOnTheScreen();
+  expect(screen.queryByText('Patient B')).toBeNull();
+});

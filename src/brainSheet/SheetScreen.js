@@ -10,6 +10,7 @@ import {SheetDoses} from '../medTimer/SheetDoses.js';
 import {PatientBanner} from '../patients/PatientBanner.js';
 import {useSlot} from '../patients/useSlots.js';
 import {DripCards} from './drips/DripCards.js';
+import {RevealContext, useScroller} from './drips/useScrollIntoView.js';
 import {memoWhileTyping} from './memoWhileTyping.js';
 import {SheetRows} from './rows/SheetRows.js';
 import {SheetBar} from './SheetBar.js';
@@ -23,6 +24,7 @@ export function SheetScreen({navigation, route}) {
   const {t} = useTranslation();
   const {slotId, doseId} = route.params;
   const slot = useSlot(slotId);
+  const {scrollProps, reveal} = useScroller();
 
   function actionFor(screen, labelKey, icon) {
     return {label: t(labelKey), icon, onPress: () => navigation.navigate(screen, {slotId})};
@@ -33,7 +35,11 @@ export function SheetScreen({navigation, route}) {
   const saveTemplate = actionFor('SaveTemplate', 'brainSheet.templates.saveAs', 'content-save-outline');
 
   return (
-    <Screen header={<PatientBanner slot={slot} />} footer={<SheetBar slotId={slotId} rows={slot.rows} />}>
+    <Screen
+      header={<PatientBanner slot={slot} />}
+      footer={<SheetBar slotId={slotId} rows={slot.rows} />}
+      {...scrollProps}
+    >
       <TitleBar>
         <ActionMenu label={t('brainSheet.sheetActions')} actions={[toChart, giveReport, addRow, saveTemplate]} />
       </TitleBar>
@@ -43,7 +49,9 @@ export function SheetScreen({navigation, route}) {
       <SheetDoses slotId={slotId} doseId={doseId} />
       {slot.drips.length > 0 && (
         <Section title={t('brainSheet.runningDrips')}>
-          <SteadyDripCards slot={slot} />
+          <RevealContext value={reveal}>
+            <SteadyDripCards slot={slot} />
+          </RevealContext>
         </Section>
       )}
       <SheetLinks slot={slot} />

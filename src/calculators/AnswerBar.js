@@ -1,10 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {formatWeight} from '../../common/formatDose.js';
 import {Column, Row} from '../components/Layout.js';
 import {Text} from '../components/Text.js';
+import {useClearOfSnackbar} from '../components/useClearOfSnackbar.js';
 import {patientLabel} from '../patients/patientLabel.js';
 import {WarningBadges} from './WarningBadges.js';
+
+const ANSWER_WIDTH = 160;
+// Still the largest text on the screen. Any larger, and the bar would leave no room for the fields.
+const MOST_RESULT_SCALE = 1.4;
 
 // The reason shows beside its field, which may be out of view, so the bar says where to look.
 function whatIsWanted(refusal, t) {
@@ -26,7 +31,7 @@ function Result({answer}) {
   const firstWarning = answer.cautions.filter((caution) => caution.isWarning).slice(0, 1);
   return (
     <Row wrap spread gap={2}>
-      <Text variant="result">
+      <Text variant="result" maxFontSizeMultiplier={MOST_RESULT_SCALE}>
         {number} <Text variant="title">{unit}</Text>
       </Text>
       <WarningBadges cautions={firstWarning} />
@@ -34,33 +39,45 @@ function Result({answer}) {
   );
 }
 
-/** The result and whose it is, small enough to stay above the keyboard. */
-export function AnswerBar({answer, slot, caption}) {
+/** The result and whose it is, small enough to stay above the keyboard. `children` go beside it if there is room. */
+export function AnswerBar({answer, slot, caption, children}) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const whose = whoseWeight(answer.weightKg, slot, t);
+  useClearOfSnackbar(!answer.error);
 
   return (
-    <Column gap={2} accessible role="status" aria-live="polite" style={styles.bar}>
-      {answer.error ? (
-        <Text variant="strong" tone="muted">
-          {whatIsWanted(answer, t)}
-        </Text>
-      ) : (
-        <>
-          <Result answer={answer} />
-          {Boolean(caption) && <Text variant="label">{caption}</Text>}
-        </>
-      )}
-      {whose !== '' && (
-        <Text variant="small" tone="muted">
-          {whose}
-        </Text>
-      )}
-    </Column>
+    <Row wrap style={styles.bar}>
+      <Column
+        gap={2}
+        accessible
+        role="status"
+        aria-live="polite"
+        style={[styles.answer, {flexBasis: ANSWER_WIDTH * fontScale}]}
+      >
+        {answer.error ? (
+          <Text variant="strong" tone="muted">
+            {whatIsWanted(answer, t)}
+          </Text>
+        ) : (
+          <>
+            <Result answer={answer} />
+            {Boolean(caption) && <Text variant="label">{caption}</Text>}
+          </>
+        )}
+        {whose !== '' && (
+          <Text variant="small" tone="muted">
+            {whose}
+          </Text>
+        )}
+      </Column>
+      {children}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: {justifyContent: 'flex-end'},
   // Room for a result from the start, so that the bar doesn't grow over the field that she is typing in.
-  bar: {minHeight: 64, justifyContent: 'center'},
+  answer: {flexGrow: 1, flexShrink: 1, minHeight: 64, justifyContent: 'center'},
 });

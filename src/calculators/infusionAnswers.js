@@ -23,7 +23,7 @@ export function rateAnswer(infusion, weight, dosing, capText = '') {
   };
 }
 
-export function doseAnswer(infusion, weight, dosing, capText = '') {
+function doseAnswer(infusion, weight, dosing, capText = '') {
   const inputs = readInfusion(infusion, weight, {rateMlPerH: infusion.rate, ...optionalCap(capText)});
   const dose = inputs.error ? inputs : doseFromRate(inputs);
   if (dose.error) {

@@ -23,7 +23,7 @@ export function singleDoseAnswer({dose, doseUnit, vial}, weight) {
     weightKg: weightUsed(inputs),
     result: total,
     working: singleDoseWorking(inputs, single),
-    cautions: [],
+    cautions: [{message: 'calculators.limit.noneForSingleDose', isWarning: false}],
   };
   if (isEmptyBag(vial)) {
     return answer;

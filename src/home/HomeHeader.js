@@ -16,7 +16,7 @@ export function HomeHeader() {
     <Row gap={0} style={styles.header}>
       <Column fill gap={0}>
         <Text variant="heading">{t('brand.name')}</Text>
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" numberOfLines={1}>
           {role?.name}
         </Text>
       </Column>

@@ -1,16 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useEntitlement} from '../billing/useAccess.js';
-import {isSheet} from '../brainSheet/isSheet.js';
 import {ActionBar} from '../components/ActionBar.js';
-import {useSelection} from '../storage/useStores.js';
+import {useSheetIds} from '../patients/useSheets.js';
 
 /** Pinned under Home during a shift, when the glance may push the Code Cards tile out of sight. */
 export function ShiftBar() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const entitlement = useEntitlement();
-  const hasSheets = useSelection('slots', (slots) => Object.values(slots).some((slot) => isSheet(slot, entitlement)));
+  const hasSheets = useSheetIds().length > 0;
   const action = (icon, label, screen) => ({icon, label, onPress: () => navigate(screen)});
 
   return (

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useEntitlement, useHasAccess} from '../billing/useAccess.js';
-import {isSheet} from '../brainSheet/isSheet.js';
+import {isSheet} from '../patients/isSheet.js';
 import {useStores} from '../storage/useStores.js';
 import {HomeTile} from './HomeTile.js';
 import {isTileLocked} from './tileLayout.js';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import {DAY_MS} from '../../common/time.js';
 import bundledTiles from '../../json/tiles.json' with {type: 'json'};
 import {SCREENS} from '../app/screens.js';
-import {isSheet} from '../brainSheet/isSheet.js';
 import {ROLE_GROUPS} from '../onboarding/roles.js';
+import {isSheet} from '../patients/isSheet.js';
 import {arrangeTiles, isTileLocked, toLayout} from './tileLayout.js';
 
 const SHEETS = {id: 'sheets', shownFor: ['clinician'], order: {clinician: 10, student: 30}};

@@ -29,7 +29,8 @@ function Verdict({analyte, result, patient}) {
       <Row>
         <Icon name={icon} tone={tone} size={32} />
         <Column fill gap={0}>
-          <Text variant="result" tone={tone}>
+          {/* Already larger than body text at 200%. Scaled too, it would break mid-word and cover the field. */}
+          <Text variant="result" tone={tone} maxFontSizeMultiplier={1}>
             {label}
           </Text>
           <Text variant="strong">{formatResultWithUnit(result)}</Text>

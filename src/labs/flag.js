@@ -16,6 +16,13 @@ export function flagResult(analyte, result, patient) {
   return result.comparator ? flagOpenEnded(result, limits) : flagValue(result.value, limits);
 }
 
+/** A patient's result as `{analyte, lab, flag}`. `isByUnitsLimit` if it is critical by a limit that she entered. */
+export function flagLab(analyte, lab, patient) {
+  const flag = flagResult(analyte, lab, patient);
+  const isByUnitsLimit = isCritical(flag) && Boolean(limitsFor(analyte, patient).critical.isUnitsOwn);
+  return {analyte, lab, flag, isByUnitsLimit};
+}
+
 export function isCritical(flag) {
   return flag === 'critLow' || flag === 'critHigh';
 }

@@ -14,3 +14,8 @@ export function flagLook(flag, analyte, t) {
   const word = flag === 'normal' && analyte.drugLevel ? 'inRange' : flag;
   return {...LOOKS[flag], label: t(`labs.flag.${word}`)};
 }
+
+/** Adds to a `text` about a flagged lab that the limit is her unit's, if it is. */
+export function withWhoseLimit(text, {isByUnitsLimit}, t) {
+  return isByUnitsLimit ? `${text} · ${t('labs.limits.unitsLimit')}` : text;
+}

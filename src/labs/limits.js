@@ -9,7 +9,7 @@ import {convert, unitNamed} from './labUnits.js';
 export function limitsFor(analyte, patient) {
   const age = patient.age ?? ADULT_AGE;
   const sex = patient.age ? patient.sex : null;
-  // A unit's own limits come first: magnesium is meant to run high in labor and delivery.
+  // The shift type's limits come first: magnesium is meant to run high in labor and delivery.
   const criticalBands = [...(analyte.criticalByShiftType?.[patient.shiftType] ?? []), ...analyte.critical];
   return {
     range: spanSexes(matchingBands(analyte.ranges, age, sex)),

@@ -1,7 +1,7 @@
 import {useRecord, useSelection, useStores} from '../storage/useStores.js';
 
 // After Z comes AA, so a longer letter is a later one.
-function inReportOrder(slotsById) {
+export function inReportOrder(slotsById) {
   return Object.values(slotsById).sort((a, b) => a.letter.length - b.letter.length || (a.letter < b.letter ? -1 : 1));
 }
 

@@ -8,9 +8,10 @@ import {Column} from '../components/Layout.js';
 import {Section} from '../components/Section.js';
 import {Text} from '../components/Text.js';
 import {isCritical} from '../labs/flag.js';
+import {withWhoseLimit} from '../labs/flagLook.js';
 import {useAnalytes} from '../labs/useAnalytes.js';
-import {useLoggedDosesOf} from '../medTimer/useDoses.js';
 import {useMinute} from '../medTimer/useMinute.js';
+import {useLoggedDosesOf} from '../patients/useLoggedDosesOf.js';
 import {describeChange, shiftChanges} from './changes.js';
 import {ReportDoses} from './ReportDoses.js';
 import {reportRows} from './reportRows.js';
@@ -45,7 +46,7 @@ function Change({change, now}) {
         {keepUnitsAttached(title)}
       </Text>
       <Text variant="small" tone="muted">
-        {[dayAndTime(change.at, now, t), detail].filter(Boolean).join(' · ')}
+        {withWhoseLimit([dayAndTime(change.at, now, t), detail].filter(Boolean).join(' · '), change, t)}
       </Text>
     </Column>
   );

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {patientSummary} from '../brainSheet/patientDetails.js';
-import {useSheets} from '../brainSheet/useSheets.js';
 import {Button} from '../components/Button.js';
 import {Column, Row} from '../components/Layout.js';
 import {MessageScreen} from '../components/MessageScreen.js';
@@ -12,13 +11,17 @@ import {TitleBar} from '../components/TitleBar.js';
 import {UnitNumbersNotice} from '../components/UnitNumbersNotice.js';
 import {useScrollToTop} from '../components/useScrollToTop.js';
 import {patientLabel} from '../patients/patientLabel.js';
+import {useSheets} from '../patients/useSheets.js';
 import {PatientReport} from './PatientReport.js';
+
+// The heading is pinned, and has to leave room for the report under it.
+const MOST_HEADING_SCALE = 1.5;
 
 function Who({slot}) {
   const {t} = useTranslation();
   return (
     <Column gap={0} aria-live="polite">
-      <Text role="heading" variant="title" tone="action">
+      <Text role="heading" variant="title" tone="action" maxFontSizeMultiplier={MOST_HEADING_SCALE}>
         {patientLabel(slot, t)}
       </Text>
       <Text variant="small" tone="muted">

@@ -1,5 +1,6 @@
-import {CARD_ROWS, holdsSharedData} from '../brainSheet/rows/rows.js';
+import {holdsSharedData} from '../brainSheet/rows/rows.js';
 import {missingStandardRows} from '../brainSheet/templates/templates.js';
+import {CARD_ROWS} from '../patients/cardRows.js';
 
 /** The rows that she has something to say about. Code status and allergies are always said, even as not entered. */
 export function reportRows(slot) {

@@ -8,7 +8,8 @@ import {Card} from '../components/Card.js';
 import {CheckRow} from '../components/CheckRow.js';
 import {Row} from '../components/Layout.js';
 import {useSnackbar} from '../components/Snackbar.js';
-import {useDayAndTime} from '../medTimer/useDayAndTime.js';
+import {useDayAndTime} from '../components/useDayAndTime.js';
+import {withWhoseLimit} from '../labs/flagLook.js';
 import {useUpdateSlot} from '../patients/useSlots.js';
 import {useStores} from '../storage/useStores.js';
 import {describeEvent} from './describeEvent.js';
@@ -63,7 +64,7 @@ export function ChartItemCard({slotId, item}) {
       <Row gap={0}>
         <CheckRow
           label={keepUnitsAttached(text)}
-          detail={dayAndTime(item.at)}
+          detail={withWhoseLimit(dayAndTime(item.at), item, t)}
           checked={item.isCharted}
           onChange={() => updateSlot(({charted = []}) => ({charted: toggleItem(charted, item.id)}))}
           style={styles.check}

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useSheets} from '../brainSheet/useSheets.js';
 import {Card} from '../components/Card.js';
 import {EmptyState} from '../components/EmptyState.js';
 import {ListRow} from '../components/ListRow.js';
 import {ListScreen} from '../components/ListScreen.js';
 import {patientLabel} from '../patients/patientLabel.js';
+import {useSheets} from '../patients/useSheets.js';
 import {useLeftToChart} from './useChartItems.js';
 
 function PatientRow({slot}) {

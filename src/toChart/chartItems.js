@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
-import {calendarDaysBetween, formatTime} from '../../common/time.js';
-import {flagResult, isCritical} from '../labs/flag.js';
-import {startOfMinute} from '../medTimer/schedule.js';
+import {calendarDaysBetween, formatTime, startOfMinute} from '../../common/time.js';
+import {flagLab, isCritical} from '../labs/flag.js';
 import {describeEvent} from './describeEvent.js';
 import {doseEvents, dripEvents, isLabFromReport, labEvent, noteEvents, oldestFirst} from './events.js';
 
@@ -9,9 +8,9 @@ import {doseEvents, dripEvents, isLabFromReport, labEvent, noteEvents, oldestFir
 function criticalLabEvents(slot, analytes) {
   return slot.labs
     .filter((lab) => lab.takenAt >= startOfMinute(slot.createdAt) || !isLabFromReport(slot, lab))
-    .map((lab) => ({lab, analyte: analytes[lab.analyteId]}))
-    .map(({lab, analyte}) => labEvent({analyte, lab, flag: flagResult(analyte, lab, slot)}))
-    .filter(({flag}) => isCritical(flag));
+    .map((lab) => flagLab(analytes[lab.analyteId], lab, slot))
+    .filter(({flag}) => isCritical(flag))
+    .map(labEvent);
 }
 
 /** The events that she has to chart for one patient, oldest first, each with `isCharted`. */

@@ -1,6 +1,6 @@
-import {describeDripChange} from '../brainSheet/drips/dripChanges.js';
 import {flagLook} from '../labs/flagLook.js';
 import {formatNamedResult} from '../labs/formatLab.js';
+import {describeDripChange} from './dripChanges.js';
 
 /** What happened, in one line, with neither its time nor who the patient is. */
 export function describeEvent(event, t) {

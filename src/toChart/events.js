@@ -1,5 +1,5 @@
-import {dripChanges} from '../brainSheet/drips/dripChanges.js';
-import {wasTakingReport} from '../brainSheet/takingReport.js';
+import {wasTakingReport} from '../patients/takingReport.js';
+import {dripChanges} from './dripChanges.js';
 
 // An event is {id, at, kind, …}. Each is read off the record that it is about, so an Undo there takes it back here.
 
@@ -30,8 +30,8 @@ export function noteEvents({quickNotes = []}) {
   return quickNotes.map((note) => ({id: note.id, at: note.at, kind: 'note', note}));
 }
 
-export function labEvent({analyte, lab, flag}) {
-  return {id: `lab:${lab.id}`, at: lab.takenAt, kind: 'lab', analyte, lab, flag};
+export function labEvent({analyte, lab, flag, isByUnitsLimit}) {
+  return {id: `lab:${lab.id}`, at: lab.takenAt, kind: 'lab', analyte, lab, flag, isByUnitsLimit};
 }
 
 export function isLabFromReport(slot, lab) {

@@ -1,7 +1,7 @@
 import {useEntitlement} from '../billing/useAccess.js';
-import {isSheet} from '../brainSheet/isSheet.js';
 import {useAnalytes} from '../labs/useAnalytes.js';
-import {useLoggedDosesOf} from '../medTimer/useDoses.js';
+import {isSheet} from '../patients/isSheet.js';
+import {useLoggedDosesOf} from '../patients/useLoggedDosesOf.js';
 import {useStores} from '../storage/useStores.js';
 import {chartItems, uncharted} from './chartItems.js';
 

@@ -26,6 +26,27 @@ test('the list of sheets flags by her limits', async () => {
   expect(screen.getByText(/K 5.6 · Critical high/)).toBeOnTheScreen();
 });
 
+describe.each([
+  ['Home', []],
+  ['the list of sheets', ['Brain Sheets']],
+  ['To chart', ['To chart', 'Patient A']],
+  ['Report', ['Give report']],
+])('%s', (_name, taps) => {
+  const slots = [testSlot({labs: [testPotassium(6.8)]})];
+
+  test('says when a lab is critical by her limit', async () => {
+    await openApp({unitNumbers, slots});
+    await tap(...taps);
+    expect(screen.getByText(/Your unit’s limit$/)).toBeOnTheScreen();
+  });
+
+  test('doesn’t call Penlight’s limit hers', async () => {
+    await openApp({slots});
+    await tap(...taps);
+    expect(screen.queryByText(/Your unit’s/)).toBeNull();
+  });
+});
+
 test('the calculator offers only her bags, and marks them', async () => {
   await openApp({unitNumbers});
   await tap('Calculators', 'Heparin', '20,000 units in 250 mL');

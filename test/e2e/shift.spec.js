@@ -91,6 +91,17 @@ shift('an ICU shift with two patients', () => {
     await expectShown('12 mL/h', 'Running · Today 10:00');
   });
 
+  test('on a small phone, see Confirm come into view after a step', async () => {
+    const usualSize = page.viewportSize();
+    await page.setViewportSize({width: 320, height: 568});
+    await openHomeAt('10:30');
+    await tap(page, 'Brain Sheets', FIRST);
+    await control(page, 'Step Propofol up').evaluate((button) => button.scrollIntoView({block: 'end'}));
+    await tap(page, 'Step Propofol up');
+    await expect(control(page, 'Confirm Propofol')).toBeInViewport({ratio: 1});
+    await page.setViewportSize(usualSize);
+  });
+
   test('find no weight from the first bed in the second’s calculator', async () => {
     await openHomeAt('11:00');
     await tap(page, 'Brain Sheets', FIRST, 'Open calculator');

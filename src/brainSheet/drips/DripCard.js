@@ -2,26 +2,23 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatAmount, formatRate} from '../../../common/formatDose.js';
-import {MINUTE_MS} from '../../../common/time.js';
 import {ActionMenu} from '../../components/ActionMenu.js';
 import {Card} from '../../components/Card.js';
-import {dayAndTime} from '../../components/dayAndTime.js';
 import {Column, Row} from '../../components/Layout.js';
 import {Text} from '../../components/Text.js';
-import {useNow} from '../../services/useNow.js';
-import {dripChanges} from './dripChanges.js';
+import {useDayAndTime} from '../../components/useDayAndTime.js';
+import {lastChangeOf} from '../../toChart/dripChanges.js';
 import {DripBasis} from './DripLines.js';
 import {DripWarnings} from './DripWarnings.js';
 import {Titrator} from './Titrator.js';
 import {useDripActions} from './useDripActions.js';
 
-function LastSet({drip, slot}) {
+function LastSet({change}) {
   const {t} = useTranslation();
-  const now = useNow(MINUTE_MS);
-  const last = dripChanges(slot).findLast(({dripId}) => dripId === drip.id);
+  const dayAndTime = useDayAndTime();
   return (
     <Text variant="small" tone="muted">
-      {last ? t('drips.runningSet', {time: dayAndTime(last.at, now, t)}) : t('drips.running')}
+      {change ? t('drips.runningSet', {time: dayAndTime(change.at)}) : t('drips.running')}
     </Text>
   );
 }
@@ -30,12 +27,18 @@ function LastSet({drip, slot}) {
 export function DripCard({drip, slot}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {stop, erase} = useDripActions(slot);
+  const {takeBack, stop, erase} = useDripActions(slot);
+  const lastChange = lastChangeOf(drip, slot);
   const actions = [
     {
       label: t('drips.edit'),
       icon: 'pencil-outline',
       onPress: () => navigate('SheetDrip', {slotId: slot.id, dripId: drip.id}),
+    },
+    lastChange?.kind === 'changed' && {
+      label: t('drips.takeBack'),
+      icon: 'undo',
+      onPress: () => takeBack(drip, lastChange),
     },
     {label: t('drips.stop'), icon: 'stop-circle-outline', onPress: () => stop(drip)},
     {label: t('drips.erase'), icon: 'delete-outline', onPress: () => erase(drip)},
@@ -46,13 +49,13 @@ export function DripCard({drip, slot}) {
       <Row gap={0} style={styles.heading}>
         <Column fill gap={0}>
           <Text variant="strong">{drip.drugName}</Text>
-          <LastSet drip={drip} slot={slot} />
+          <LastSet change={lastChange} />
         </Column>
         <ActionMenu label={t('common.actionsFor', {name: drip.drugName})} actions={actions} />
       </Row>
       <Column style={styles.body}>
         <Column gap={0}>
-          <Row wrap spread gap={4}>
+          <Row wrap spread gap={4} aria-live="polite">
             <Text variant="title">{formatAmount(drip.dose, drip.doseUnit)}</Text>
             <Text variant="title">{formatRate(drip.rateMlHr)}</Text>
           </Row>

@@ -105,9 +105,25 @@ test('a step past the maximum says so before she confirms', async () => {
   expect(screen.getByText('Over the maximum')).toBeOnTheScreen();
 });
 
-test('Undo takes back a change and its record', async () => {
+test('no Undo appears under the thumb that tapped Confirm', async () => {
+  await openSheet();
+  await tap(UP, CONFIRM);
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('a step takes away an earlier Undo, which could lie over Confirm', async () => {
+  await openSheet(NOREPINEPHRINE, {drips: [NOREPINEPHRINE, testDrip('heparin', 12)]});
+  await chooseFromMenu('Actions for Heparin', 'Stop the drip');
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+  await tap(UP);
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('she can take back the last change, and its record goes too', async () => {
   const phone = await openSheet();
-  await tap(UP, CONFIRM, 'Undo');
+  await tap(UP, CONFIRM);
+  await chooseFromMenu('Actions for Norepinephrine', 'Take back last change');
+  await tap('Take it back');
   expect(await storedSlot(phone)).toMatchObject({drips: [NOREPINEPHRINE], dripChanges: []});
 });
 

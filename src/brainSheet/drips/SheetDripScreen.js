@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
+import {keepUnitsAttached} from '../../../common/formatDose.js';
 import {AnswerBar} from '../../calculators/AnswerBar.js';
 import {AnswerDetails} from '../../calculators/AnswerDetails.js';
 import {DrugGuidance} from '../../calculators/DrugGuidance.js';
@@ -10,12 +11,12 @@ import {SOLVERS} from '../../calculators/infusionAnswers.js';
 import {useDosing} from '../../calculators/useDosing.js';
 import {Button} from '../../components/Button.js';
 import {useConfirm} from '../../components/Confirm.js';
-import {Column, Row} from '../../components/Layout.js';
 import {Screen} from '../../components/Screen.js';
+import {useSnackbar} from '../../components/Snackbar.js';
 import {useForm} from '../../components/useForm.js';
 import {useSlot} from '../../patients/useSlots.js';
 import {useSettings} from '../../storage/useSettings.js';
-import {describeSetting} from './dripChanges.js';
+import {describeSetting} from '../../toChart/dripChanges.js';
 import {dripForm, dripFromAnswer} from './drips.js';
 import {useDripActions} from './useDripActions.js';
 
@@ -34,6 +35,7 @@ export function SheetDripScreen({route}) {
   const slot = useSlot(slotId);
   const {run} = useDripActions(slot);
   const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
   const {weightUnit} = useSettings();
   const [id] = useState(() => dripId ?? uuid());
   const edited = slot.drips.find((other) => other.id === id);
@@ -49,6 +51,7 @@ export function SheetDripScreen({route}) {
     const drip = dripFromAnswer(running?.id ?? id, form.infusion, answer);
     const isWanted = !running || (await confirm(alreadyRunningQuestion(running, drip, t)));
     if (isWanted && (await run(drip))) {
+      showSnackbar(t('drips.saved', {name: drip.drugName, setting: keepUnitsAttached(describeSetting(drip, t))}));
       leave();
     }
   }
@@ -56,17 +59,15 @@ export function SheetDripScreen({route}) {
   // Working an untouched drip out again, from its rounded dose, could move a rate that she read off the pump.
   const isUntouched = JSON.stringify(form) === JSON.stringify(dripForm(edited, slot, weightUnit));
   const footer = (
-    <Row>
-      <Column fill>
-        <AnswerBar answer={answer} slot={slot} />
-      </Column>
+    <AnswerBar answer={answer} slot={slot}>
       <Button label={t('common.save')} disabled={Boolean(answer.error)} onPress={isUntouched ? leave : save} />
-    </Row>
+    </AnswerBar>
   );
 
   return (
     <Screen footer={footer}>
-      <InfusionFields form={form} slot={slot} onChange={change} />
+      {/* Another drug in its place would end this one with no stop on record. */}
+      <InfusionFields form={form} slot={slot} isDrugFixed={Boolean(dripId)} onChange={change} />
       <SolveForChoice form={form} onChange={change} />
       <DoseOrRateField form={form} onChange={change} />
       <AnswerDetails answer={answer} />

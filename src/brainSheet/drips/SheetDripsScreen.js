@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {keepUnitsAttached} from '../../../common/formatDose.js';
 import {MINUTE_MS} from '../../../common/time.js';
+import {Button} from '../../components/Button.js';
 import {dayAndTime} from '../../components/dayAndTime.js';
 import {EmptyState} from '../../components/EmptyState.js';
 import {Column} from '../../components/Layout.js';
@@ -11,8 +12,9 @@ import {UnitNumbersNotice} from '../../components/UnitNumbersNotice.js';
 import {PatientBanner} from '../../patients/PatientBanner.js';
 import {useSlot} from '../../patients/useSlots.js';
 import {useNow} from '../../services/useNow.js';
+import {describeDripChange, dripChanges} from '../../toChart/dripChanges.js';
 import {DripCards} from './DripCards.js';
-import {describeDripChange, dripChanges} from './dripChanges.js';
+import {RevealContext, useScroller} from './useScrollIntoView.js';
 
 function ChangeLine({change, now}) {
   const {t} = useTranslation();
@@ -30,6 +32,7 @@ export function SheetDripsScreen({route, navigation}) {
   const {t} = useTranslation();
   const {slotId} = route.params;
   const slot = useSlot(slotId);
+  const {scrollProps, reveal} = useScroller();
   const now = useNow(MINUTE_MS);
   const newestFirst = [...dripChanges(slot)].reverse();
 
@@ -42,7 +45,9 @@ export function SheetDripsScreen({route, navigation}) {
         <Column gap={16}>
           <UnitNumbersNotice />
           {slot.drips.length > 0 ? (
-            <DripCards slot={slot} />
+            <RevealContext value={reveal}>
+              <DripCards slot={slot} />
+            </RevealContext>
           ) : (
             <EmptyState icon="iv-bag" title={t('drips.empty.title')} text={t('drips.empty.text')} />
           )}
@@ -51,7 +56,16 @@ export function SheetDripsScreen({route, navigation}) {
       }
       data={newestFirst}
       renderItem={({item}) => <ChangeLine change={item} now={now} />}
-      add={{label: t('drips.add'), onPress: () => navigation.navigate('SheetDrip', {slotId})}}
+      // A floating button would lie over a drip's Confirm.
+      footer={
+        <Button
+          kind="outlined"
+          icon="plus"
+          label={t('drips.add')}
+          onPress={() => navigation.navigate('SheetDrip', {slotId})}
+        />
+      }
+      {...scrollProps}
     />
   );
 }

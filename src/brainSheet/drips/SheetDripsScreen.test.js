@@ -102,3 +102,11 @@ test('Undo puts a stopped drip back in its place', async () => {
 
   expect(await storedDrips(phone)).toEqual(drips);
 });
+
+test('a running drip can’t be edited into another drug', async () => {
+  await openDrips({drips: [NOREPINEPHRINE]});
+  await chooseFromMenu('Actions for Norepinephrine', 'Edit bag or weight');
+
+  expect(screen.getByLabelText('Dose')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/Change drug/)).toBeNull();
+});

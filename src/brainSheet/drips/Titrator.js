@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {toFieldText} from '../../../common/typedNumber.js';
 import {useDosing} from '../../calculators/useDosing.js';
+import {useClearOfSnackbar} from '../../components/useClearOfSnackbar.js';
 import {dripFromAnswer, proposalAnswer, stepFrom, stepOf} from './drips.js';
 import {Proposal} from './Proposal.js';
 import {StepButtons} from './StepButtons.js';
@@ -17,6 +18,7 @@ export function Titrator({drip, slot}) {
   const answer = proposal && proposalAnswer(drip, proposal, dosing);
   const proposed = answer && !answer.error ? dripFromAnswer(drip.id, drip, answer) : null;
   const {dose} = proposed ?? drip;
+  useClearOfSnackbar(proposal !== null);
 
   function takeStep(direction) {
     if (step) {

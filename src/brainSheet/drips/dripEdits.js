@@ -1,4 +1,4 @@
-import {dripChanges} from './dripChanges.js';
+import {dripChanges} from '../../toChart/dripChanges.js';
 
 // Each edit gives the fields to save over the slot. `stamp` is the {id, at} of the change that it records.
 
@@ -16,17 +16,28 @@ function recorded(slot, stamp, change) {
   return [...dripChanges(slot), {...stamp, ...change, dripId: change.drip.id}];
 }
 
+// The ordered step means nothing in another unit.
+function keepingStep(drip, {step, doseUnit}) {
+  return step && doseUnit === drip.doseUnit ? {...drip, step} : drip;
+}
+
 export function runDrip(slot, drip, stamp) {
-  const was = slot.drips.find(({id, drugName}) => id === drip.id && drugName === drip.drugName);
+  const was = slot.drips.find(({id}) => id === drip.id);
   if (!was) {
     return {drips: withDrip(slot.drips, drip), dripChanges: recorded(slot, stamp, {kind: 'started', drip})};
   }
-  // The ordered step means nothing in another unit.
-  const keepsStep = was.step && was.doseUnit === drip.doseUnit;
   const hasChanged = ['dose', 'doseUnit', 'rateMlHr'].some((field) => was[field] !== drip[field]);
   return {
-    drips: withDrip(slot.drips, keepsStep ? {step: was.step, ...drip} : drip),
+    drips: withDrip(slot.drips, keepingStep(drip, was)),
     dripChanges: hasChanged ? recorded(slot, stamp, {kind: 'changed', drip, was}) : dripChanges(slot),
+  };
+}
+
+/** Puts a drip back as it was before `change`, which leaves nothing of that change to chart or report. */
+export function takeBackChange(slot, drip, change) {
+  return {
+    drips: withDrip(slot.drips, keepingStep(change.was, drip)),
+    dripChanges: dripChanges(slot).filter(({id}) => id !== change.id),
   };
 }
 

@@ -1,6 +1,6 @@
 import {testDrip} from '../../../test/drips.js';
 import {i18n} from '../../app/i18n.js';
-import {describeDripChange} from './dripChanges.js';
+import {describeDripChange} from '../../toChart/dripChanges.js';
 import {runDrip, stopDrip} from './dripEdits.js';
 
 const RUNNING = testDrip('norepinephrine', 0.1, {step: 0.02});

@@ -1,4 +1,4 @@
-import {flagResult} from '../../labs/flag.js';
+import {flagLab} from '../../labs/flag.js';
 import {convert, unitNamed} from '../../labs/labUnits.js';
 
 /** Each analyte's newest result as `{analyte, lab, flag, previous, trend}`, in the order that she first added them. */
@@ -42,11 +42,5 @@ function newestFirstByAnalyte(labs) {
 
 function readLab(lab, previous, slot, analytes) {
   const analyte = analytes[lab.analyteId];
-  return {
-    analyte,
-    lab,
-    flag: flagResult(analyte, lab, slot),
-    previous,
-    trend: previous ? trendOf(analyte, lab, previous) : null,
-  };
+  return {...flagLab(analyte, lab, slot), previous, trend: previous ? trendOf(analyte, lab, previous) : null};
 }

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {formatWeight} from '../../../common/formatDose.js';
 import {Text} from '../../components/Text.js';
+import {valueTone} from '../../patients/cardRows.js';
 import {useSlot} from '../../patients/useSlots.js';
 import {useSelection} from '../../storage/useStores.js';
 import {LabLines} from '../labs/LabLines.js';
-import {valueTone} from './rows.js';
 
 function NotEntered() {
   const {t} = useTranslation();

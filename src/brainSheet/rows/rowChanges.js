@@ -1,12 +1,12 @@
 import {formatWeight} from '../../../common/formatDose.js';
-import {TAKING_REPORT_MS} from '../takingReport.js';
+import {TAKING_REPORT_MS} from '../../patients/takingReport.js';
 
 // A slot's `rowEdits` holds, by row key, when the row was first filled, when it was last edited, and what it `was`.
 
 const WORD_BREAK = /^[.,;]?\s+/;
 
 /** What a text, pick or weight row reads. */
-export function rowText(slot, row) {
+function rowText(slot, row) {
   if (row.kind === 'weight') {
     return slot.weightKg === null ? '' : formatWeight(slot.weightKg);
   }

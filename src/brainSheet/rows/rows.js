@@ -1,19 +1,6 @@
 import {moveItem} from '../../../common/lists.js';
 import {MOST_LABEL_LENGTH, MOST_OPTIONS, MOST_ROWS, SECTIONS} from '../../../common/templateLimits.js';
 
-/** The list card shows these two under their own names, so they can't be renamed or removed. */
-export const CARD_ROWS = ['codeStatus', 'allergies'];
-
-// Any other answer in these rows changes how she enters the room.
-const ROUTINE_ANSWERS = {codeStatus: 'Full code', allergies: 'NKDA', isolation: 'None'};
-
-export function valueTone(rowKey, value) {
-  if (!value) {
-    return 'muted';
-  }
-  return rowKey in ROUTINE_ANSWERS && value !== ROUTINE_ANSWERS[rowKey] ? 'caution' : 'plain';
-}
-
 /** Other tools read the weight, labs and drips, so a row that holds any can't be taken out of sight. */
 export function holdsSharedData(slot, row) {
   return Boolean({weight: slot.weightKg, lab: slot.labs.length, drip: slot.drips.length}[row.kind]);
@@ -47,14 +34,14 @@ export function placeRow(rows, row) {
 /** Moves a row one place up (-1) or down (1). At the edge of its section, it crosses into the next. */
 export function moveRow(rows, key, step) {
   const index = rows.findIndex((row) => row.key === key);
-  const neighbour = rows[index + step];
-  if (!neighbour) {
+  const neighbor = rows[index + step];
+  if (!neighbor) {
     return rows;
   }
-  if (neighbour.section === rows[index].section) {
+  if (neighbor.section === rows[index].section) {
     return moveItem(rows, index, index + step);
   }
-  return rows.toSpliced(index, 1, {...rows[index], section: neighbour.section});
+  return rows.toSpliced(index, 1, {...rows[index], section: neighbor.section});
 }
 
 function splitOptions(text) {

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSnackbar} from '../../components/Snackbar.js';
+import {CARD_ROWS} from '../../patients/cardRows.js';
 import {useUpdateSlot} from '../../patients/useSlots.js';
 import {useStores} from '../../storage/useStores.js';
-import {CARD_ROWS, holdsSharedData, insertRow, moveRow, removeRow} from './rows.js';
+import {holdsSharedData, insertRow, moveRow, removeRow} from './rows.js';
 
 const EDITORS = {text: 'RowValue', pick: 'RowValue', weight: 'SheetWeight', lab: 'SheetLabs', drip: 'SheetDrips'};
 

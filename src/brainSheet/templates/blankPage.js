@@ -9,12 +9,12 @@ const TABLE_LINES = {drip: 3, lab: 3, dose: 3};
 const STYLE = safeHtml`
   @page { margin: 0.5in; }
   * { box-sizing: border-box; }
-  body { margin: 0; font: 7.5pt Helvetica, Arial, sans-serif; overflow-wrap: break-word; }
+  body { margin: 0; font: 7.5pt/1.15 Helvetica, Arial, sans-serif; overflow-wrap: break-word; }
   h1 { margin: 0 0 4pt; font-size: 12pt; }
   h2 { margin: 5pt 0 2pt; font-size: 9pt; break-after: avoid; }
   section { display: flex; flex-wrap: wrap; border: solid gray; border-width: 0.5pt 0 0 0.5pt; }
   section > div, th, td { padding: 2pt 3pt; border: solid gray; border-width: 0 0.5pt 0.5pt 0; text-align: left; }
-  section > div { flex: 1 1 33%; min-width: 0; min-height: 32pt; }
+  section > div { flex: 1 1 33%; min-width: 0; min-height: 28pt; }
   section > * { break-inside: avoid; }
   b { display: block; }
   table { width: 100%; border-spacing: 0; table-layout: fixed; font: inherit; }

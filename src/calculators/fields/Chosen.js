@@ -3,7 +3,7 @@ import {Card} from '../../components/Card.js';
 import {ListRow} from '../../components/ListRow.js';
 import {Text} from '../../components/Text.js';
 
-/** A choice from a long list, folded into one row once it is made. */
+/** A choice from a long list, folded into one row once it is made. With no `onChange`, it stands. */
 export function Chosen({icon, name, changeLabel, onChange}) {
   const {t} = useTranslation();
   const change = (
@@ -13,7 +13,11 @@ export function Chosen({icon, name, changeLabel, onChange}) {
   );
   return (
     <Card flush>
-      <ListRow icon={icon} title={name} end={change} aria-label={`${name}. ${changeLabel}`} onPress={onChange} />
+      {onChange ? (
+        <ListRow icon={icon} title={name} end={change} aria-label={`${name}. ${changeLabel}`} onPress={onChange} />
+      ) : (
+        <ListRow icon={icon} title={name} />
+      )}
     </Card>
   );
 }

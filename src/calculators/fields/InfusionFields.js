@@ -11,7 +11,7 @@ import {DosingWeightField} from './DosingWeightField.js';
 import {DrugSearch} from './DrugSearch.js';
 
 /** What every infusion starts from: the weight, drug, bag and dose unit of a form's {weight, infusion}. */
-export function InfusionFields({form, slot, onChange}) {
+export function InfusionFields({form, slot, isDrugFixed, onChange}) {
   const {t} = useTranslation();
   const {infusion} = form;
   const confirm = useConfirm();
@@ -41,7 +41,7 @@ export function InfusionFields({form, slot, onChange}) {
           icon="iv-bag"
           name={infusion.drugName}
           changeLabel={t('calculators.drug.change')}
-          onChange={changeDrug}
+          onChange={isDrugFixed ? null : changeDrug}
         />
       )}
       <BagField dosing={dosing} bag={infusion.bag} onChange={(bag) => edit({bag})} />

@@ -5,7 +5,7 @@ import {Column, Row} from '../../components/Layout.js';
 import {Text} from '../../components/Text.js';
 import {WarningBadges} from '../WarningBadges.js';
 
-/** Every other row is shaded, so that her eye doesn't slip from a dose to its neighbour's rate. */
+/** Every other row is shaded, so that her eye doesn't slip from a dose to its neighbor's rate. */
 export function TitrationRow({row, doseUnit, isShaded}) {
   const {tones} = useTheme();
   return (

@@ -3,13 +3,13 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useEntitlement} from '../../billing/useAccess.js';
-import {isSheet} from '../../brainSheet/isSheet.js';
 import {Column} from '../../components/Layout.js';
 import {Text} from '../../components/Text.js';
 import {Touchable} from '../../components/Touchable.js';
+import {useDayAndTime} from '../../components/useDayAndTime.js';
 import {flagLook} from '../../labs/flagLook.js';
 import {formatNamedResult} from '../../labs/formatLab.js';
-import {useDayAndTime} from '../../medTimer/useDayAndTime.js';
+import {isSheet} from '../../patients/isSheet.js';
 import {patientLabel} from '../../patients/patientLabel.js';
 import {useSelection} from '../../storage/useStores.js';
 
@@ -69,6 +69,11 @@ export const GlanceRow = memo(function GlanceRow(item) {
         <Text variant="label" tone={tone}>
           {label}
         </Text>
+        {item.line?.isByUnitsLimit && (
+          <Text variant="small" tone="muted">
+            {t('labs.limits.unitsLimit')}
+          </Text>
+        )}
         <Text variant="small" tone="muted">
           {dayAndTime(item.at)}
         </Text>

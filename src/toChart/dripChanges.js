@@ -1,5 +1,5 @@
-import {formatAmount, formatRate} from '../../../common/formatDose.js';
-import {bagLabel} from '../../calculators/bagLabel.js';
+import {formatAmount, formatRate} from '../../common/formatDose.js';
+import {bagLabel} from '../calculators/bagLabel.js';
 
 /**
  * What has been done to a patient's drips, oldest first. Each is {id, at, kind, dripId, drip}, where `kind` is
@@ -7,6 +7,10 @@ import {bagLabel} from '../../calculators/bagLabel.js';
  */
 export function dripChanges(slot) {
   return slot.dripChanges ?? [];
+}
+
+export function lastChangeOf(drip, slot) {
+  return dripChanges(slot).findLast(({dripId}) => dripId === drip.id);
 }
 
 /** "0.1 mcg/kg/min (30 mL/h)" */

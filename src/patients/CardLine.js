@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from '../components/Text.js';
-import {valueTone} from './rows/rows.js';
+import {valueTone} from './cardRows.js';
 
 /** One of the `CARD_ROWS`, as she wrote it. */
 export function CardLine({slot, rowKey}) {

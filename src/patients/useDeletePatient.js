@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSnackbar} from '../components/Snackbar.js';
-import {patientLabel} from '../patients/patientLabel.js';
 import {useStores} from '../storage/useStores.js';
+import {patientLabel} from './patientLabel.js';
 
 export function useDeletePatient(slotId) {
   const {t} = useTranslation();
