@@ -7,12 +7,16 @@ import yauzl from 'yauzl';
 const ZIP = /\.zip$/i;
 const GZIP = /\.gz$/i;
 
+function naming(name, error) {
+  return new Error(`${name}: ${error.message}`, {cause: error});
+}
+
 /** Runs `job`, and puts the file's name on whatever goes wrong. */
 export async function blaming(name, job) {
   try {
     return await job();
   } catch (error) {
-    throw new Error(`${name}: ${error.message}`, {cause: error});
+    throw naming(name, error);
   }
 }
 
@@ -22,9 +26,17 @@ function isWorthOpening(name, wanted) {
   return !base.startsWith('.') && (ZIP.test(base) || wanted.test(base.replace(GZIP, '')));
 }
 
+async function* entriesOf(name, zip) {
+  try {
+    yield* zip.eachEntry();
+  } catch (error) {
+    throw naming(name, error);
+  }
+}
+
 async function* textsInZip(name, open, wanted) {
   const zip = await blaming(name, open);
-  for await (const entry of zip.eachEntry()) {
+  for await (const entry of entriesOf(name, zip)) {
     if (isWorthOpening(entry.fileName, wanted)) {
       const innerName = `${name}/${entry.fileName}`;
       const bytes = await blaming(innerName, async () => buffer(await zip.openReadStreamPromise(entry)));
