@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Badge} from '../components/Badge.js';
 import {Card} from '../components/Card.js';
 import {Icon} from '../components/Icon.js';
@@ -52,21 +53,28 @@ export const EntryCard = memo(function EntryCard({entry}) {
 
   return (
     <Card onPress={() => openEntry(entry)}>
-      <Row gap={12}>
-        {entry.kind === 'pill' && <PillDrawing pill={entry} />}
-        <Column fill gap={2}>
-          <Row>
-            <Column fill>
-              <Text variant="title">{entry.code ?? entry.key}</Text>
-            </Column>
-            {star && <Icon name="star" size={18} tone="action" label={t('library.starred')} />}
-            <Text variant="small" tone="muted">
-              {t(`library.kinds.${entry.kind}.tag`)}
+      <Column gap={2}>
+        <Row spread gap={0} style={styles.top}>
+          <Row style={styles.name}>
+            {entry.kind === 'pill' && <PillDrawing pill={entry} width={48} />}
+            <Text variant="title" style={styles.shrinks}>
+              {entry.code ?? entry.key}
             </Text>
+            {star && <Icon name="star" size={18} tone="action" label={t('library.starred')} />}
           </Row>
-          {entry.analyteId ? <LabAnswer entry={entry} /> : <Answer entry={entry} />}
-        </Column>
-      </Row>
+          <Text variant="small" tone="muted">
+            {t(`library.kinds.${entry.kind}.tag`)}
+          </Text>
+        </Row>
+        {entry.analyteId ? <LabAnswer entry={entry} /> : <Answer entry={entry} />}
+      </Column>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  // The tag moves above a long name, so that a code or an imprint is never split to make room for it.
+  top: {flexWrap: 'wrap-reverse'},
+  name: {maxWidth: '100%', paddingRight: 8},
+  shrinks: {flexShrink: 1},
 });

@@ -1,11 +1,11 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Chips} from '../components/Chips.js';
 import {EmptyState} from '../components/EmptyState.js';
 import {ListScreen} from '../components/ListScreen.js';
 import {Notice} from '../components/Notice.js';
 import {SearchField} from '../components/SearchField.js';
 import {Section} from '../components/Section.js';
-import {Chips} from './Chips.js';
 import {EntryCard} from './EntryCard.js';
 import {NoMatch} from './NoMatch.js';
 import {PillFilters} from './PillFilters.js';
@@ -53,7 +53,7 @@ export function LibraryScreen() {
         </>
       }
       gap={8}
-      data={result ? resultRows(result, text, t) : favoriteRows(favorites, t)}
+      data={result ? resultRows(result, t) : favoriteRows(favorites, t)}
       // The default would take an entry's `key`, which two entries can share.
       keyExtractor={({id}) => id}
       renderItem={renderRow}

@@ -4,7 +4,7 @@ import {Defs, LinearGradient, Path, Stop, Svg} from 'react-native-svg';
 import {PILL_COLORS, PILL_SHAPES} from './pillLooks.js';
 
 /** A pill's shape and colour. One with two colours is drawn half and half. */
-export function PillDrawing({pill, width = 56}) {
+export function PillDrawing({pill, width}) {
   const {colors} = useTheme();
   const halves = useId();
   const [left, right = left] = pill.colors.map((color) => PILL_COLORS[color].fill);

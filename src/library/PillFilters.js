@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {Chips} from '../components/Chips.js';
 import {Column} from '../components/Layout.js';
-import {Chips} from './Chips.js';
 import {PILL_COLORS, SHAPE_GROUPS} from './pillLooks.js';
 
 export function PillFilters({value, onChange}) {

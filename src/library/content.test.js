@@ -18,7 +18,7 @@ function entryOf(kind, fields) {
 }
 
 const SHAPES = {
-  abbr: z.union([entryOf('abbr'), entryOf('abbr', {doNotUse: z.literal(true), writeInstead: text})]),
+  abbr: z.union([entryOf('abbr', {aliases}), entryOf('abbr', {doNotUse: z.literal(true), writeInstead: text})]),
   jargon: entryOf('jargon', {aliases}),
   icd10: entryOf('icd10', {code: z.string().regex(/^[A-Z]\d[A-Z\d](\.[A-Z\d]{1,4})?$/)}),
   pill: entryOf('pill', {

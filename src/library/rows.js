@@ -25,7 +25,7 @@ function withPillWarning(entries, text, t) {
   return entries.toSpliced(firstPill, 0, noticeRow(warning));
 }
 
-export function resultRows({entries, isCorrected}, text, t) {
-  const rows = withPillWarning(entries, text, t);
+export function resultRows({entries, isCorrected, plainText}, t) {
+  const rows = withPillWarning(entries, plainText, t);
   return isCorrected && rows.length > 0 ? [noticeRow({text: t('library.corrected')}), ...rows] : rows;
 }

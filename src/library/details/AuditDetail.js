@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button.js';
 import {CheckRow} from '../../components/CheckRow.js';
-import {dayAndTime} from '../../components/dayAndTime.js';
 import {Column, Row} from '../../components/Layout.js';
 import {Notice} from '../../components/Notice.js';
 import {useSnackbar} from '../../components/Snackbar.js';
 import {Text} from '../../components/Text.js';
 import {useCopy} from '../../components/useCopy.js';
+import {useDayAndTime} from '../../components/useDayAndTime.js';
 import {useServices} from '../../services/useServices.js';
 import {useSelection, useStores} from '../../storage/useStores.js';
 import {auditText, isTicked, startedAt, tickId} from '../audit.js';
@@ -51,7 +51,7 @@ export function AuditDetail({entry}) {
 
 export function AuditFooter({entry}) {
   const {t} = useTranslation();
-  const {clock} = useServices();
+  const dayAndTime = useDayAndTime();
   const {audits} = useStores();
   const showSnackbar = useSnackbar();
   const copy = useCopy();
@@ -69,7 +69,7 @@ export function AuditFooter({entry}) {
         <Text variant="strong">{t('library.audit.progress', {ticked: ticks.length, total: entry.items.length})}</Text>
         {ticks.length > 0 && (
           <Text variant="small" tone="muted">
-            {t('library.audit.started', {time: dayAndTime(startedAt(ticks), clock.now(), t)})}
+            {t('library.audit.started', {time: dayAndTime(startedAt(ticks))})}
           </Text>
         )}
       </Row>

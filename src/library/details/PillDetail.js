@@ -11,7 +11,9 @@ export function PillDetail({entry}) {
   const {t} = useTranslation();
   return (
     <>
-      <Text variant="heading">{entry.body}</Text>
+      <Text role="heading" variant="title">
+        {entry.body}
+      </Text>
       <Card>
         <Row gap={16}>
           <PillDrawing pill={entry} width={96} />

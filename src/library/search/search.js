@@ -1,63 +1,34 @@
+import {gather, passesOver} from './gather.js';
 import {
   everything,
   knowsWord,
   startOfName,
   wholeName,
-  withLooks,
   wordsOfDetail,
   wordsOfTitle,
   wordsWithTypos,
 } from './matchers.js';
+import {spelledOut, subjectsOf} from './questions.js';
 import {keywordsOf, nameOf} from './terms.js';
 
 export const PAGE_SIZE = 30;
 // The longest ICD-10 title fits.
-export const LONGEST_QUERY = 250;
+const LONGEST_QUERY = 250;
 
 // "E 01" is a code, and not the starts of two words.
 const SPACED_CODE = /^[a-z]\W+\d\d/i;
 
-/** The first `limit` entries whose rows are in every list. */
-function entriesInAll(collection, lists, limit) {
-  if (lists.some((rows) => rows.length === 0)) {
-    return [];
-  }
-  const listsMatched = new Uint8Array(collection.size);
-  lists.forEach((rows, listsBefore) => {
-    // The hottest loop of a search. With no JIT, an iterator would take several times as long.
-    for (let index = 0; index < rows.length; index += 1) {
-      if (listsMatched[rows[index]] === listsBefore) {
-        listsMatched[rows[index]] = listsBefore + 1;
-      }
-    }
-  });
-
-  const entries = [];
-  let row = listsMatched.indexOf(lists.length);
-  while (row !== -1 && entries.length < limit) {
-    entries.push(collection.entryAt(row));
-    row = listsMatched.indexOf(lists.length, row + 1);
-  }
-  return entries;
+function queryFor(text) {
+  return {text, name: nameOf(text), words: keywordsOf(text)};
 }
 
-function passesOver(collections, matchers) {
-  return matchers.flatMap((match) => collections.map((collection) => ({collection, match})));
+/** A scope is the {favorites, collections, looks, limit} that a search runs in. */
+function narrowed(scope, isWanted) {
+  return {...scope, favorites: scope.favorites.filter(isWanted), collections: scope.collections.filter(isWanted)};
 }
 
-/** Runs the passes, best first, and stops once it has more than a page. */
-function gather(passes, query, {looks, limit}) {
-  const found = new Map();
-  for (const {collection, match} of passes) {
-    if (found.size > limit) {
-      break;
-    }
-    const lists = [...match(collection, query), ...withLooks(collection, looks)];
-    entriesInAll(collection, lists, limit + 1)
-      .filter(({id}) => !found.has(id))
-      .forEach((entry) => found.set(entry.id, entry));
-  }
-  return [...found.values()];
+function narrowedTo(scope, {kind, looks = []}) {
+  return {...narrowed(scope, (collection) => !kind || collection.kind === kind), looks: [...scope.looks, ...looks]};
 }
 
 // "D/C" comes before "D&C" when she typed the slash, and both before an entry that only has the alias.
@@ -67,11 +38,12 @@ function exactKeysFirst(entries, {text, name}) {
   return [...new Set([...asTyped, ...exact, ...entries])];
 }
 
-function findMatches(text, {favorites, collections, ...options}) {
+function findAsSpelled(text, scope) {
+  const {favorites, collections} = scope;
   const all = [...favorites, ...collections];
-  const query = {text, name: nameOf(text), words: keywordsOf(text)};
+  const query = queryFor(text);
   if (query.name === '') {
-    return {entries: text === '' ? gather(passesOver(all, [everything]), query, options) : []};
+    return text === '' ? gather(passesOver(all, [everything]), query, scope) : [];
   }
   const partial = SPACED_CODE.test(text) ? [startOfName] : [startOfName, wordsOfTitle, wordsOfDetail];
   const passes = [
@@ -79,33 +51,59 @@ function findMatches(text, {favorites, collections, ...options}) {
     ...passesOver(favorites, partial),
     ...passesOver(collections, partial),
   ];
-  const entries = gather(passes, query, options);
-  if (entries.length > 0) {
-    return {entries: exactKeysFirst(entries, query)};
-  }
+  return exactKeysFirst(gather(passes, query, scope), query);
+}
+
+function findSpelledOut(text, scope, abbreviations) {
+  // "APAP 500" may be an imprint, which never matches loosely.
+  const withoutPills = narrowed(scope, ({kind}) => kind !== 'pill');
+  return spelledOut(text, abbreviations).flatMap((longer) => findAsSpelled(longer, withoutPills));
+}
+
+function findCorrected(text, scope) {
+  const all = [...scope.favorites, ...scope.collections];
+  const query = queryFor(text);
   // A real word is never corrected: dysphasia is not dysphagia.
   const unknownWords = query.words.filter((word) => !all.some((collection) => knowsWord(collection, word)));
-  const correcting = unknownWords.length > 0 ? [wordsWithTypos] : [];
-  return {entries: gather(passesOver(all, correcting), {...query, unknownWords}, options), isCorrected: true};
+  return unknownWords.length > 0 ? gather(passesOver(all, [wordsWithTypos]), {...query, unknownWords}, scope) : [];
+}
+
+function findMatches(subjects, scope, abbreviations) {
+  const findBy = (find) => subjects.flatMap((subject) => find(subject.text, narrowedTo(scope, subject), abbreviations));
+  const direct = findBy(findAsSpelled);
+  const entries = direct.length > 0 ? direct : findBy(findSpelledOut);
+  return entries.length > 0 ? {entries, isCorrected: false} : {entries: findBy(findCorrected), isCorrected: true};
+}
+
+// The first is kept, since a common code has everyday names that its twin in the full set lacks.
+function withoutRepeats(entries) {
+  const byId = new Map();
+  entries.forEach((entry) => byId.set(entry.id, byId.get(entry.id) ?? entry));
+  return [...byId.values()];
 }
 
 /**
  * The best `limit` entries for what she typed, or all of them in order if she typed nothing.
  * `favorites` are collections too, and come before everything but an exact match.
+ * The result's `plainText` is what she typed without the words that only ask or describe.
  */
 export function search(collections, typed, {favorites = [], kind = null, looks = [], limit = PAGE_SIZE} = {}) {
   const text = typed.trim();
   if (text.length > LONGEST_QUERY) {
     return {error: 'library.tooLong', most: LONGEST_QUERY, entries: []};
   }
-  const isWanted = (collection) => kind === null || collection.kind === kind;
-  const {entries, isCorrected = false} = findMatches(text, {
-    favorites: favorites.filter(isWanted),
-    collections: collections.filter(isWanted),
-    looks,
-    limit,
-  });
-  return {entries: entries.slice(0, limit), hasMore: entries.length > limit, isCorrected};
+  const scope = narrowedTo({favorites, collections, looks, limit}, {kind});
+  const abbreviations = collections.find((collection) => collection.kind === 'abbr');
+  const subjects = subjectsOf(text);
+  const {entries, isCorrected} = findMatches(subjects, scope, abbreviations);
+  const ranked = subjects.length > 1 ? exactKeysFirst(entries, queryFor(text)) : entries;
+  const distinct = withoutRepeats(ranked);
+  return {
+    entries: distinct.slice(0, limit),
+    hasMore: distinct.length > limit,
+    isCorrected,
+    plainText: subjects.at(-1).text,
+  };
 }
 
 /** Finds a code or a pill, whose id is its kind and then its name: "icd10-I509", "pill-l484-…". */

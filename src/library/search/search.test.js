@@ -32,8 +32,40 @@ test.each([
   ['furosemide 80mg', '3171 V'],
   ['d/c', 'D/C'],
   ['d&c', 'D&C'],
+  ['full code', 'Full code'],
+  ['i and o', 'I&O'],
+  ['a&o x4', 'A&Ox4'],
+  ['ckd stage 4', 'N18.4'],
 ])('"%s" finds %s first', (text, first) => {
   expect(found(text)[0]).toBe(first);
+});
+
+test.each([
+  ['normal potassium', 'Potassium'],
+  ['dig level', 'Digoxin'],
+  ['What’s the normal range for ICP?', 'Intracranial pressure'],
+  ['what does npo mean', 'NPO'],
+  ['icd 10 for htn', 'I10'],
+  ['what is a fib', 'AFib'],
+  ['what is a code blue?', 'Code blue'],
+  ['uti code', 'N39.0'],
+  ['white oval pill L484', 'L484'],
+  ['normal potasium', 'Potassium'],
+])('the question "%s" is answered with %s', (text, answer) => {
+  expect(found(text)[0]).toBe(answer);
+});
+
+test('a color typed with an imprint rules out a pill of another color', () => {
+  expect(found('blue l484')).toEqual([]);
+});
+
+test('a pill described by its look is still known to be only part of an imprint', () => {
+  const {entries, plainText} = ask('white l48');
+  expect(isOnlyPartOfImprints(entries, plainText)).toBe(true);
+});
+
+test('an abbreviation among other words is written out', () => {
+  expect(found('left hip fx')).toEqual(['S72.002A']);
 });
 
 test('an exact key comes before an everyday name', () => {
@@ -79,7 +111,7 @@ test('an imprint finds only pills that carry it', () => {
   );
 });
 
-test.each(['M 30', 'IBU 400'])('the imprint %s is not read as a drug and its strength', (imprint) => {
+test.each(['M 30', 'IBU 400', 'APAP 500'])('the imprint %s is not read as a drug and its strength', (imprint) => {
   expect(found(imprint, {kind: 'pill'})).toEqual([]);
 });
 

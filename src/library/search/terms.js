@@ -45,7 +45,7 @@ function textsOf(entry) {
   const {kind, key, body, code, aliases = [], values = []} = entry;
   switch (kind) {
     case 'abbr':
-      return {names: TAKES_A_PLURAL.test(key) ? [key, `${key}s`] : [key], title: [body], detail: []};
+      return {names: [key, ...aliases, ...(TAKES_A_PLURAL.test(key) ? [`${key}s`] : [])], title: [body], detail: []};
     case 'pill':
       return {names: readingsOf(key), title: [body, ...aliases], detail: []};
     case 'icd10':

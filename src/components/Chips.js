@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {Tile} from '../components/Tile.js';
+import {Tile} from './Tile.js';
 
 /** One line of choices that scrolls sideways. The first, `anyLabel`, chooses null. */
 export function Chips({label, anyLabel, values, labelOf, value, onChange}) {
