@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../components/Button.js';
+import {Column, Row} from '../components/Layout.js';
 import {Screen} from '../components/Screen.js';
 import {Text} from '../components/Text.js';
 import {TextField} from '../components/TextField.js';
-import {TitleBar} from '../components/TitleBar.js';
 import {useCopy} from '../components/useCopy.js';
 import {useDraft} from '../components/useDraft.js';
 import {blankPlan, findProblem, PLAN_PARTS, planText} from './carePlan.js';
@@ -17,17 +17,23 @@ export function CarePlanScreen({route}) {
   const {draft: plan, change, saveAndLeave} = useDraft('carePlans', planId, blankPlan(problemId));
   const text = planText(plan, t);
 
+  const footer = (
+    <Row>
+      <Button
+        kind="outlined"
+        icon="content-copy"
+        label={t('common.copy')}
+        disabled={text === ''}
+        onPress={() => copy(text)}
+      />
+      <Column fill>
+        <Button label={t('common.save')} disabled={text === ''} onPress={saveAndLeave} />
+      </Column>
+    </Row>
+  );
+
   return (
-    <Screen footer={<Button label={t('common.save')} disabled={text === ''} onPress={saveAndLeave} />}>
-      <TitleBar>
-        <Button
-          kind="text"
-          icon="content-copy"
-          label={t('common.copy')}
-          disabled={text === ''}
-          onPress={() => copy(text)}
-        />
-      </TitleBar>
+    <Screen footer={footer}>
       <TextField
         label={t('carePlans.diagnosis')}
         hint={t('carePlans.diagnosisHint')}

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import problems from '../../json/nursingProblems.json' with {type: 'json'};
 import {openApp, relaunch, tap, type} from '../../test/app.js';
+import {searchProblems} from './carePlan.js';
 
 const NO_FALL = 'Has no fall during the stay';
 
@@ -23,6 +24,19 @@ test('every problem has goals and interventions to choose from', () => {
 test('every goal says by when', () => {
   const timeFrame = /hour|day|week|shift|stay|discharge|tonight|tomorrow|morning|next draw/;
   expect(problems.flatMap(({goals}) => goals).filter((goal) => !timeFrame.test(goal))).toEqual([]);
+});
+
+test.each([
+  ['Impaired gas exchange', 'Low oxygen level'],
+  ['ineffective airway clearance', 'Trouble clearing the airway'],
+  ['risk for falls', 'Risk of falling'],
+  ['decreased cardiac output', 'Weak cardiac output'],
+  ['fluid volume deficit', 'Dehydration'],
+  ['deficient fluid volume', 'Dehydration'],
+  ['excess fluid volume', 'Fluid overload'],
+  ['knowledge deficit', 'Needs teaching'],
+])('"%s" finds %s first', (query, name) => {
+  expect(searchProblems(query)[0].name).toBe(name);
 });
 
 test('a copied plan holds what she picked and wrote, and no blank line', async () => {

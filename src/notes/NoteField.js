@@ -30,8 +30,14 @@ function TimeOfDayField({field: {label}, value, onChange}) {
 }
 
 /** A note has the fields of any form, and times of day as well. */
-export function NoteField(props) {
-  return props.field.kind === 'time' ? <TimeOfDayField {...props} /> : <FormField {...props} />;
+export function NoteField({field, ...props}) {
+  const {t} = useTranslation();
+  if (field.kind === 'time') {
+    return <TimeOfDayField field={field} {...props} />;
+  }
+  // Unmarked, a set of vital signs under an empty field could pass for her patient's.
+  const hint = field.hint && t('notes.example', {example: field.hint});
+  return <FormField field={{...field, hint}} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,11 +9,18 @@ import {ListScreen} from '../components/ListScreen.js';
 import {SearchField} from '../components/SearchField.js';
 import {Topic} from './Topic.js';
 
-// A topic's whole text counts among its names, so any word in it finds the topic.
-const SEARCHABLE = topics.map((topic) => ({
-  ...topic,
+const WITH_WHOLE_TEXT = topics.map((topic) => ({
+  topic,
+  name: topic.name,
   aliases: [...topic.aliases, [topic.summary, ...topic.sections.flatMap(({points}) => points)].join(' ')],
 }));
+
+/** The topics that are about her words, then those that only mention them. */
+function searchTopics(query) {
+  return [
+    ...new Set([...searchByName(topics, query), ...searchByName(WITH_WHOLE_TEXT, query).map(({topic}) => topic)]),
+  ];
+}
 
 export function EthicsScreen({navigation}) {
   const {t} = useTranslation();
@@ -23,7 +30,7 @@ export function EthicsScreen({navigation}) {
     <ListScreen
       header={<SearchField label={t('ethics.search')} value={query} onChangeText={setQuery} />}
       gap={8}
-      data={query.trim() ? searchByName(SEARCHABLE, query) : topics}
+      data={query.trim() ? searchTopics(query) : topics}
       renderItem={({item}) => (
         <Card flush>
           <ListRow title={item.name} onPress={() => navigation.navigate('EthicsTopic', {topicId: item.id})} />

@@ -24,6 +24,13 @@ test('a free user with no signal finds a topic by a word in its text', async () 
   expect(screen.getByText('Get to an exit and call for help.')).toBeOnTheScreen();
 });
 
+test('a topic about her words comes before one that only mentions them', async () => {
+  await openFreeAndOffline('Practice and Ethics');
+  await type('Search topics', 'board complaint');
+  const [first] = screen.getAllByText(/A complaint to your board|Patient abandonment/);
+  expect(first).toHaveTextContent('A complaint to your board');
+});
+
 test('a search with no match says so', async () => {
   await openFreeAndOffline('Practice and Ethics');
   await type('Search topics', 'zzz');
