@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatDate} from '../../common/time.js';
 import {ServerState} from '../api/ServerState.js';
+import {ServerStateScreen} from '../api/ServerStateScreen.js';
 import {useApi} from '../api/useApi.js';
 import {useServerData} from '../api/useServerData.js';
 import {Button} from '../components/Button.js';
@@ -67,11 +68,7 @@ export function PasskeysScreen() {
   }
 
   if (!data) {
-    return (
-      <Screen>
-        <ServerState error={error} onRetry={reload} />
-      </Screen>
-    );
+    return <ServerStateScreen error={error} onRetry={reload} />;
   }
 
   const footer = (

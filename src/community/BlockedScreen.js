@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {ServerState} from '../api/ServerState.js';
+import {ServerStateScreen} from '../api/ServerStateScreen.js';
 import {useApi} from '../api/useApi.js';
 import {useServerData} from '../api/useServerData.js';
 import {EmptyState} from '../components/EmptyState.js';
 import {ListScreen} from '../components/ListScreen.js';
-import {Screen} from '../components/Screen.js';
 import {nameOf} from './describe.js';
 import {PersonCard} from './PersonCard.js';
 import {useAnnounce} from './useAnnounce.js';
@@ -21,11 +21,7 @@ export function BlockedScreen() {
   }
 
   if (!data) {
-    return (
-      <Screen>
-        <ServerState error={error} onRetry={reload} />
-      </Screen>
-    );
+    return <ServerStateScreen error={error} onRetry={reload} />;
   }
   return (
     <ListScreen

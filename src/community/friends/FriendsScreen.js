@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {ServerState} from '../../api/ServerState.js';
+import {ServerStateScreen} from '../../api/ServerStateScreen.js';
 import {Card} from '../../components/Card.js';
 import {EmptyState} from '../../components/EmptyState.js';
 import {Column} from '../../components/Layout.js';
 import {ListScreen} from '../../components/ListScreen.js';
-import {Screen} from '../../components/Screen.js';
 import {SearchField} from '../../components/SearchField.js';
 import {Section} from '../../components/Section.js';
 import {TitleBar} from '../../components/TitleBar.js';
@@ -13,10 +13,11 @@ import {CopyRow} from '../CopyRow.js';
 import {nameOf} from '../describe.js';
 import {HandleNeeded} from '../HandleNeeded.js';
 import {usePullToRefresh} from '../usePullToRefresh.js';
-import {useSearch} from '../useSearch.js';
+import {useSettledSearch} from '../useSettledSearch.js';
 import {FriendCard} from './FriendCard.js';
 import {SearchResults} from './SearchResults.js';
 import {LISTS, useFriends} from './useFriends.js';
+import {useShownRole} from './useShownRole.js';
 
 /** A heading for each list that has anyone on it, then its people. */
 function toRows(lists) {
@@ -28,7 +29,7 @@ function toRows(lists) {
 
 function FriendList({data, error, reload, refresh}) {
   const {t} = useTranslation();
-  const {search, searchField} = useSearch();
+  const {search, searchField} = useSettledSearch();
   const pullToRefresh = usePullToRefresh(reload);
   const isSearching = search !== '';
 
@@ -70,13 +71,10 @@ export function FriendsScreen({navigation}) {
   const {t} = useTranslation();
   const friends = useFriends();
   const {data, error, reload} = friends;
+  useShownRole(data?.me);
 
   if (!data) {
-    return (
-      <Screen>
-        <ServerState error={error} onRetry={reload} />
-      </Screen>
-    );
+    return <ServerStateScreen error={error} onRetry={reload} />;
   }
   const {handle} = data.me;
   const changeHandle = {

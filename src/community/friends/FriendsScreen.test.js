@@ -6,10 +6,11 @@ import {createTestServer, refuse} from '../../../test/server/testServer.js';
 const COLLEAGUE = {id: 'c1', handle: 'night_owl', role: 'cna'};
 
 async function openFriends(changes) {
-  const lists = {me: {handle: 'test_nurse'}, friends: [], incoming: [], outgoing: [], ...changes};
+  const lists = {me: {handle: 'test_nurse', role: 'rn'}, friends: [], incoming: [], outgoing: [], ...changes};
   const server = createTestServer();
   server.route('GET /friends', () => lists);
   server.route('GET /people', () => ({people: [COLLEAGUE]}));
+  server.route('PUT /handle', ({body}) => (lists.me = body));
   const phone = await openSignedIn({server, paid: false});
   await tap('Friend Finder');
   return {server, lists, phone};
@@ -28,11 +29,15 @@ test('signed out, it says why it cannot work', async () => {
 });
 
 test('she picks a handle, which goes with her role', async () => {
-  const {server, lists} = await openFriends({me: {handle: null}});
-  server.route('PUT /handle', ({body}) => (lists.me = body));
+  const {lists} = await openFriends({me: {handle: null}});
   await pickHandle(' @Lark ');
   expect(await screen.findByText('@Lark')).toBeOnTheScreen();
   expect(lists.me).toEqual({handle: 'Lark', role: 'rn'});
+});
+
+test('a role that she has changed replaces the one that others see', async () => {
+  const {lists} = await openFriends({me: {handle: 'test_nurse', role: 'studentRn'}});
+  expect(lists.me).toEqual({handle: 'test_nurse', role: 'rn'});
 });
 
 test('a taken handle says so, and stays in the field', async () => {

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {formatDate} from '../../../common/time.js';
 import {ServerState} from '../../api/ServerState.js';
+import {ServerStateScreen} from '../../api/ServerStateScreen.js';
 import {useServerData} from '../../api/useServerData.js';
 import {useSession} from '../../api/useSession.js';
 import {Badge} from '../../components/Badge.js';
@@ -52,11 +53,7 @@ export function ListingScreen({route}) {
     );
   }
   if (!listing) {
-    return (
-      <Screen>
-        <ServerState error={error} onRetry={reload} />
-      </Screen>
-    );
+    return <ServerStateScreen error={error} onRetry={reload} />;
   }
   const isHers = listing.seller.id === userId;
   return (

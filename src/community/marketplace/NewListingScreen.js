@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
-import {ServerState} from '../../api/ServerState.js';
+import {ServerStateScreen} from '../../api/ServerStateScreen.js';
 import {useServerData} from '../../api/useServerData.js';
-import {Screen} from '../../components/Screen.js';
 import {HandleNeeded} from '../HandleNeeded.js';
 import {ListingForm} from './ListingForm.js';
 
@@ -33,9 +32,5 @@ export function NewListingScreen() {
   if (account) {
     return <HandleNeeded {...t('marketplace.form.needsHandle', {returnObjects: true})} />;
   }
-  return (
-    <Screen>
-      <ServerState error={error} onRetry={reload} />
-    </Screen>
-  );
+  return <ServerStateScreen error={error} onRetry={reload} />;
 }

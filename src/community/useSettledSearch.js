@@ -4,7 +4,7 @@ import {MOST_SEARCH_LENGTH} from '../../common/community/search.js';
 const PAUSE_MS = 200;
 
 /** A SearchField's props, and the `search` to send, which follows them when she pauses. */
-export function useSearch() {
+export function useSettledSearch() {
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
 
