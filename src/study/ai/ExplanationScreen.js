@@ -8,7 +8,8 @@ export function ExplanationScreen({route}) {
   const {jobId, explanation} = route.params.lesson;
   const {t} = useTranslation();
   return (
-    <Screen header={<AiMark jobId={jobId} />}>
+    <Screen>
+      <AiMark jobId={jobId} />
       <AiText text={explanation} />
       <Notice text={t('study.ai.verify')} />
     </Screen>

@@ -35,7 +35,8 @@ export function QuizQuestion({jobId, index, question, choices, correctIndex, rat
   );
 
   return (
-    <Screen header={<AiMark jobId={jobId} question={index} />} footer={footer}>
+    <Screen footer={footer}>
+      <AiMark jobId={jobId} question={index} />
       <AiText text={question} variant="large" />
       {chosen ? (
         <Column gap={12}>

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import topicsByRole from '../../../json/study/topics.json' with {type: 'json'};
-import {ServerState} from '../../api/ServerState.js';
+import {ServerStateScreen} from '../../api/ServerStateScreen.js';
 import {useSession} from '../../api/useSession.js';
 import {Notice} from '../../components/Notice.js';
 import {Screen} from '../../components/Screen.js';
@@ -37,11 +37,7 @@ export function TopicScreen({route}) {
   }
 
   if (!isSignedIn) {
-    return (
-      <Screen>
-        <ServerState error="api.signedOut" />
-      </Screen>
-    );
+    return <ServerStateScreen error="api.signedOut" />;
   }
   if (isWaiting) {
     return <Waiting kind={kind} onCancel={reset} />;

@@ -20,6 +20,7 @@ export function DoseProblemCard({problem}) {
           <Text variant="strong">{keepUnitsAttached(text)}</Text>
         </Column>
       ))}
+      <Text variant="small">{t(`study.dose.${problem.kind}.rounding`)}</Text>
       <Text variant="small" tone="muted">
         {t('study.dose.practiceOnly')}
       </Text>

@@ -14,7 +14,7 @@ import {Verdict} from '../Verdict.js';
 import {DoseProblemCard} from './DoseProblemCard.js';
 import {solve} from './doseProblems.js';
 
-function AnswerEntry({unit, rounding, onAnswer}) {
+function AnswerEntry({unit, onAnswer}) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
   const [error, setError] = useState(null);
@@ -30,7 +30,7 @@ function AnswerEntry({unit, rounding, onAnswer}) {
   }
 
   return (
-    <Field label={t('study.dose.answerIn', {unit})} hint={rounding} error={error}>
+    <Field label={t('study.dose.answerIn', {unit})} error={error}>
       <Row>
         <NumberField
           fill
@@ -57,9 +57,7 @@ export function DoseQuestion({card, header, onMark, onNext}) {
   }
 
   if (herNumber === null) {
-    const entry = (
-      <AnswerEntry unit={solution.unit} rounding={t(`study.dose.${card.kind}.rounding`)} onAnswer={answer} />
-    );
+    const entry = <AnswerEntry unit={solution.unit} onAnswer={answer} />;
     return (
       <Screen key="asked" header={header} footer={entry}>
         <DoseProblemCard problem={card} />

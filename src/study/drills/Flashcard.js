@@ -3,10 +3,47 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button.js';
 import {Card} from '../../components/Card.js';
-import {Row} from '../../components/Layout.js';
+import {Column, Row} from '../../components/Layout.js';
 import {Notice} from '../../components/Notice.js';
 import {Screen} from '../../components/Screen.js';
 import {Text} from '../../components/Text.js';
+
+function Front({card}) {
+  return (
+    <Card style={styles.face}>
+      <Text variant="heading" align="center">
+        {card.term}
+      </Text>
+      <Text tone="muted" align="center">
+        {card.question}
+      </Text>
+    </Card>
+  );
+}
+
+// The answer comes first, so that a small screen shows it before she marks herself.
+function Back({card}) {
+  return (
+    <>
+      <Card tone="muted" role="alert" style={styles.face}>
+        {card.answers.map((answer) => (
+          <Text key={answer} variant="heading" role={undefined} align="center">
+            {answer}
+          </Text>
+        ))}
+      </Card>
+      <Column gap={0}>
+        <Text variant="strong" align="center">
+          {card.term}
+        </Text>
+        <Text tone="muted" align="center">
+          {card.question}
+        </Text>
+      </Column>
+      {card.note && <Notice {...card.note} />}
+    </>
+  );
+}
 
 /** `card` is {term, question, answers, note?}, where a note is a Notice's props. She marks it herself. */
 export function Flashcard({card, header, onMark, onNext}) {
@@ -30,24 +67,7 @@ export function Flashcard({card, header, onMark, onNext}) {
 
   return (
     <Screen header={header} footer={footer}>
-      <Card style={styles.face}>
-        <Text variant="heading" align="center">
-          {card.term}
-        </Text>
-        <Text tone="muted" align="center">
-          {card.question}
-        </Text>
-      </Card>
-      {isTurned && (
-        <Card tone="muted" role="alert" style={styles.face}>
-          {card.answers.map((answer) => (
-            <Text key={answer} variant="heading" role={undefined} align="center">
-              {answer}
-            </Text>
-          ))}
-        </Card>
-      )}
-      {isTurned && card.note && <Notice {...card.note} />}
+      {isTurned ? <Back card={card} /> : <Front card={card} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import abbreviations from '../../../json/library/abbr.json' with {type: 'json'};
+import {meaningsOf} from '../../library/search/terms.js';
 
 /** A flashcard for each of the Library's abbreviations. */
 export function abbreviationCards(t) {
@@ -7,7 +8,7 @@ export function abbreviationCards(t) {
     id,
     term: key,
     question,
-    answers: body.split('; '),
+    answers: meaningsOf({body}),
     note: doNotUse && {tone: 'caution', text: t('study.flashcard.doNotUse', {writeInstead})},
   }));
 }

@@ -1,5 +1,7 @@
+import {labRecordId} from '../../../common/unitNumbers.js';
 import {i18n} from '../../app/i18n.js';
 import {BUNDLED_ANALYTES} from '../../labs/analytes.js';
+import {withUnitLimits} from '../../labs/unitLimits.js';
 import {abbreviationCards} from './abbreviationCards.js';
 import {labCards} from './labCards.js';
 
@@ -27,6 +29,14 @@ test('a range that differs by sex gives both', () => {
 
 test('a range that changes through adult life has no card', () => {
   expect(labAnswers('esr-range')).toBeUndefined();
+});
+
+test('a critical limit that she set is marked as her unit’s', () => {
+  const analytes = withUnitLimits(BUNDLED_ANALYTES, {
+    [labRecordId('potassium')]: {critical: {low: 3, high: 6, unit: 'mEq/L'}},
+  });
+  const card = labCards(analytes, 'conventional', i18n.t).find(({id}) => id === 'potassium-critical');
+  expect(card.note.text).toMatch(/^Your unit/);
 });
 
 test('an abbreviation’s card gives each meaning', () => {

@@ -19,9 +19,13 @@ function adultAnswers(analyte, limit, unit, t) {
   return isShared ? [bySex[0].range] : bySex.map((line) => t('study.flashcard.bySex', line));
 }
 
+function noteFor(analyte, limit, t) {
+  const isUnitsOwn = limitsFor(analyte, {age: ADULT_AGE, sex: null})[limit]?.isUnitsOwn;
+  return {text: t(isUnitsOwn ? 'labs.limits.unitsOwn' : 'study.flashcard.labsDiffer')};
+}
+
 /** A flashcard for each adult range and critical limit that Labs shows, in her units. */
 export function labCards(analytes, labUnits, t) {
-  const note = {text: t('study.flashcard.labsDiffer')};
   const cards = Object.values(analytes).flatMap((analyte) => {
     const questions = {range: analyte.drugLevel ? 'therapeutic' : 'normal', critical: 'critical'};
     return Object.entries(questions).map(([limit, question]) => ({
@@ -29,7 +33,7 @@ export function labCards(analytes, labUnits, t) {
       term: analyte.name,
       question: t(`study.flashcard.${question}`),
       answers: adultAnswers(analyte, limit, preferredUnit(analyte, labUnits), t),
-      note,
+      note: noteFor(analyte, limit, t),
     }));
   });
   return cards.filter(({answers}) => answers.length > 0);
