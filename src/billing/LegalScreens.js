@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import appConfig from '../../app.json' with {type: 'json'};
 import {Screen} from '../components/Screen.js';
 import {Section} from '../components/Section.js';
 import {Text} from '../components/Text.js';
@@ -12,6 +13,9 @@ function LegalPage({page}) {
           <Text>{text}</Text>
         </Section>
       ))}
+      <Section title={t('legal.contact')}>
+        <Text selectable>{appConfig.supportEmail}</Text>
+      </Section>
     </Screen>
   );
 }

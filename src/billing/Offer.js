@@ -52,8 +52,8 @@ export function Offer() {
     <>
       <Screen footer={footer}>
         <Text variant="heading">{t('billing.pitch')}</Text>
-        <PaidTools />
         <PlanChoice plans={plans} value={plan} onChange={setChosenPlan} onRetry={askStoreAgain} />
+        <PaidTools />
         <Text variant="small" tone="muted">
           {t('billing.renewal')}
         </Text>
