@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {keepUnitsAttached} from '../../common/formatDose.js';
 import {MINUTE_MS} from '../../common/time.js';
 import {Text} from '../components/Text.js';
 import {useFromClock} from '../services/useFromClock.js';
@@ -9,5 +10,6 @@ export function Countdown({to, ahead = 'in', ...textProps}) {
   const {t} = useTranslation();
   const minutes = useFromClock((now) => Math.ceil((to - now) / MINUTE_MS));
   const wording = ['ago', 'now', ahead][Math.sign(minutes) + 1];
-  return <Text {...textProps}>{t(`medTimer.countdown.${wording}`, {time: formatDuration(Math.abs(minutes), t)})}</Text>;
+  const time = keepUnitsAttached(formatDuration(Math.abs(minutes), t));
+  return <Text {...textProps}>{t(`medTimer.countdown.${wording}`, {time})}</Text>;
 }

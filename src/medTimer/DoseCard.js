@@ -22,7 +22,6 @@ export const DoseCard = memo(function DoseCard({dose, opensForm}) {
   const actions = useDoseActions(dose);
   const status = useFromClock((now) => doseStatus(dose, now));
   const isOpen = status.state !== 'given';
-  const isDue = status.state === 'due' || status.state === 'overdue';
 
   const openForm = () => navigate('DoseForm', {doseId: dose.id});
   const openHistory = () => navigate('Doses', {doseIds: [dose.id]});
@@ -57,7 +56,7 @@ export const DoseCard = memo(function DoseCard({dose, opensForm}) {
                   onPress={actions.snooze}
                 />
               )}
-              {isOpen && <GivenButton dose={dose} kind={isDue ? 'filled' : 'outlined'} />}
+              {isOpen && <GivenButton dose={dose} state={status.state} />}
             </Row>
           </Row>
           <DosePrompts dose={dose} actions={actions} />
@@ -70,5 +69,5 @@ export const DoseCard = memo(function DoseCard({dose, opensForm}) {
 const styles = StyleSheet.create({
   body: {paddingHorizontal: 16, paddingBottom: 12},
   timing: {maxWidth: '100%'},
-  buttons: {maxWidth: '100%', marginLeft: 'auto'},
+  buttons: {maxWidth: '100%', justifyContent: 'flex-end', marginLeft: 'auto'},
 });

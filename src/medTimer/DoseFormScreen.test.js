@@ -100,6 +100,12 @@ test('a second card for the same PRN is refused', async () => {
   expect(screen.getByText(/already has this PRN/)).toBeOnTheScreen();
 });
 
+test('a PRN that is deleted and added again keeps its cooldown', async () => {
+  await openForm({doses: [give(testPrn({isDeleted: true}), at('09:00'))]});
+  await tap('morphine', 'Patient A', 'PRN', '4 h', 'Save');
+  expect(screen.getByText('3 h left')).toBeOnTheScreen();
+});
+
 test('a changed interval counts from the dose already given', async () => {
   await openApp({slots: [testSlot()], doses: [give(testPrn(), at('09:00'))]});
   await tap('Med Timer');

@@ -4,7 +4,7 @@ import {ListCard} from '../components/ListCard.js';
 import {ListRow} from '../components/ListRow.js';
 import {Section} from '../components/Section.js';
 import {Text} from '../components/Text.js';
-import {useDayAndTime} from './useDayAndTime.js';
+import {useDayAndTime} from '../components/useDayAndTime.js';
 import {useDoseActions} from './useDoseActions.js';
 
 export function DoseHistory({dose}) {

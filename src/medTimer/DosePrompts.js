@@ -4,10 +4,10 @@ import {useTheme} from 'react-native-paper';
 import {Button} from '../components/Button.js';
 import {Column, Row} from '../components/Layout.js';
 import {Text} from '../components/Text.js';
+import {useDayAndTime} from '../components/useDayAndTime.js';
 import {useFromClock} from '../services/useFromClock.js';
 import {Countdown} from './Countdown.js';
 import {missedTimes, openReassessments} from './doses.js';
-import {useDayAndTime} from './useDayAndTime.js';
 
 function Prompt({tone, title, action, children}) {
   const {tones} = useTheme();

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {Badge} from '../components/Badge.js';
 import {Column, Row} from '../components/Layout.js';
 import {Text} from '../components/Text.js';
+import {useDayAndTime} from '../components/useDayAndTime.js';
 import {Countdown} from './Countdown.js';
 import {cooldownEndsAt, lastGivenAt} from './doses.js';
-import {useDayAndTime} from './useDayAndTime.js';
 
 const BADGES = {
   pending: {icon: 'clock-outline', tone: 'muted'},

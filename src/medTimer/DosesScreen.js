@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '../components/Button.js';
 import {EmptyState} from '../components/EmptyState.js';
+import {IconButton} from '../components/IconButton.js';
 import {ListScreen} from '../components/ListScreen.js';
 import {TitleBar} from '../components/TitleBar.js';
 import {DoseCard} from './DoseCard.js';
@@ -17,8 +17,8 @@ export function DosesScreen({navigation, route}) {
   return (
     <>
       <TitleBar title={t('medTimer.doses', {count: doses.length})}>
-        <Button
-          kind="text"
+        <IconButton
+          icon="format-list-bulleted"
           label={t('medTimer.allDoses')}
           onPress={() => navigation.navigate('MedTimer', undefined, {pop: true})}
         />

@@ -9,7 +9,7 @@ import {cooldownEndsAt, doseState, lastGivenAt} from './doses.js';
 import {useDoseActions} from './useDoseActions.js';
 
 /** Marks a dose given now, or warns that its cooldown blocks that. */
-export function GivenButton({dose, kind}) {
+export function GivenButton({dose, state}) {
   const {t} = useTranslation();
   const {clock} = useServices();
   const actions = useDoseActions(dose);
@@ -29,7 +29,7 @@ export function GivenButton({dose, kind}) {
   return (
     <>
       <Button
-        kind={kind}
+        kind={state === 'due' || state === 'overdue' ? 'filled' : 'outlined'}
         label={t('medTimer.given')}
         aria-label={t('medTimer.markGiven', {name})}
         onPress={markGiven}

@@ -38,7 +38,7 @@ test('a ticking countdown redraws only its own text', async () => {
   await screen.findByText('in 59 min');
   const drawn = draws.mock.contexts.map(({props}) => props.children);
   draws.mockRestore();
-  expect(drawn).toEqual(['in 59 min']);
+  expect(drawn).toEqual(['in 59\u00a0min']);
 });
 
 test('a card keeps its place for a moment after Mark given', async () => {

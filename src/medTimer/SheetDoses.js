@@ -35,9 +35,7 @@ function DoseRow({dose, now}) {
             {text}
           </Text>
         </Touchable>
-        {state !== 'given' && (
-          <GivenButton dose={dose} kind={state === 'due' || state === 'overdue' ? 'filled' : 'outlined'} />
-        )}
+        {state !== 'given' && <GivenButton dose={dose} state={state} />}
       </Row>
       <DosePrompts dose={dose} actions={actions} />
     </Column>

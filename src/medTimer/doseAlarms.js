@@ -1,5 +1,6 @@
+import {startOfMinute} from '../../common/time.js';
 import {cooldownEndsAt, openReassessments, snoozeEndsAt} from './doses.js';
-import {comingDueTimes, startOfMinute} from './schedule.js';
+import {comingDueTimes} from './schedule.js';
 
 function timesToRing(dose, now, {repeats, until}) {
   return {

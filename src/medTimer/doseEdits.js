@@ -1,5 +1,5 @@
-import {MINUTE_MS} from '../../common/time.js';
-import {dueTimeAfter, earlyWindowMs, openDueTimes, startOfMinute} from './schedule.js';
+import {MINUTE_MS, startOfMinute} from '../../common/time.js';
+import {dueTimeAfter, earlyWindowMs, openDueTimes} from './schedule.js';
 
 /** Why the dose can't be logged as given at that time, or null if it can. */
 export function refusalToGive(dose, givenAt, now) {

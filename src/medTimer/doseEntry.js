@@ -1,9 +1,9 @@
 import {readFields} from '../../common/readFields.js';
 import {give, refusalToGive} from './doseEdits.js';
+import {tidyName} from './drugName.js';
 import {durationEntry, readDuration} from './duration.js';
+import {samePrnAs, withRunningCooldown} from './samePrn.js';
 import {dueTimeAfter, likelyDueTime} from './schedule.js';
-
-export const MOST_DRUG_LENGTH = 80;
 
 const UNUSED = {value: null};
 
@@ -45,21 +45,12 @@ export function changedEntry(entry, fields, {dose, now}) {
   return {...changed, dueAt: changed.times.length > 0 ? startOfSetTimes(changed.times, dose, now) : null};
 }
 
-function tidyName(drugName) {
-  return drugName.trim().replace(/\s+/g, ' ');
-}
-
-export function isSameDrug(name, otherName) {
-  return tidyName(name).toLowerCase() === tidyName(otherName).toLowerCase();
-}
-
-function readDrug({drugName, slotId, timing}, otherDoses) {
+function readDrug({drugName, slotId, timing}, {id}, allDoses) {
   if (tidyName(drugName) === '') {
     return {error: 'medTimer.errors.drug'};
   }
   // A second card for the same PRN would know nothing of the first one's cooldown.
-  const isTwin = (other) => other.kind === 'prn' && other.slotId === slotId && isSameDrug(other.drugName, drugName);
-  const isListed = timing === 'prn' && slotId !== null && otherDoses.some(isTwin);
+  const isListed = timing === 'prn' && samePrnAs({id, slotId, drugName}, allDoses).some(({isDeleted}) => !isDeleted);
   return isListed ? {error: 'medTimer.errors.prnListed'} : {value: tidyName(drugName)};
 }
 
@@ -93,10 +84,7 @@ function readLastGiven({timing, lastGivenAt}, dose, now) {
 /** Returns the `dose` with the entry written over it, or `errors` by field. */
 export function readDose(entry, dose, {allDoses, now}) {
   const {values, errors} = readFields({
-    drugName: readDrug(
-      entry,
-      allDoses.filter(({id, isDeleted}) => id !== dose.id && !isDeleted),
-    ),
+    drugName: readDrug(entry, dose, allDoses),
     slotId: entry.slotId === undefined ? {error: 'medTimer.errors.patient'} : {value: entry.slotId},
     interval: readInterval(entry),
     dueAt: readDueAt(entry, dose),
@@ -117,6 +105,9 @@ export function readDose(entry, dose, {allDoses, now}) {
     repeat: repeats[entry.timing] ?? null,
     prnIntervalMin: isPrn ? interval : null,
   };
-  const isFromReport = lastGivenAt < dose.createdAt;
-  return {dose: lastGivenAt === null ? ordered : give(ordered, lastGivenAt, {isFromReport})};
+  if (lastGivenAt !== null) {
+    return {dose: give(ordered, lastGivenAt, {isFromReport: lastGivenAt < dose.createdAt})};
+  }
+  const isNew = !allDoses.some(({id}) => id === dose.id);
+  return {dose: isNew && isPrn ? withRunningCooldown(ordered, allDoses, now) : ordered};
 }

@@ -9,7 +9,7 @@ const NEVER = Number.MAX_SAFE_INTEGER;
  * A dose holds times and never a state, so it is right however long the app was closed.
  * - `dueAt` is the oldest due time that she hasn't dealt with, or null when there is none.
  * - `administrations` are {givenAt, dueAt, reassessAt, reassessedAt}, in the order that she logged them.
- *   One that she was only told of has `isFromReport`.
+ *   One that she was only told of, or that came from a deleted card, has `isFromReport`.
  * - `notGiven` are {dueAt, isSeen}: due times that she skipped, or that a later dose passed over.
  * - `isDeleted` hides a dose but keeps its record, since she still has to chart what she gave.
  */

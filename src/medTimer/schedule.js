@@ -5,11 +5,6 @@ import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../common/time.js';
 const JUST_PASSED_MS = 6 * HOUR_MS;
 const MOST_EARLY_MS = HOUR_MS;
 
-/** Doses are timed to the minute, as they are charted. */
-export function startOfMinute(time) {
-  return time - (time % MINUTE_MS);
-}
-
 function onDay(time, daysLater, minutesOfDay) {
   const day = new Date(time);
   return minutesOfDay.map((minute) =>

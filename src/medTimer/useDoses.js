@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
+import {useLoggedDosesOf} from '../patients/useLoggedDosesOf.js';
 import {useSlotIds} from '../patients/useSlots.js';
-import {useRecords, useSelection} from '../storage/useStores.js';
+import {useRecords} from '../storage/useStores.js';
 import {currentDoses, mostUrgentFirst} from './doses.js';
 
 /** The doses of this shift's patients, most urgent first. */
@@ -8,11 +9,6 @@ export function useDoses() {
   const doses = useRecords('doses');
   const slotIds = useSlotIds();
   return useMemo(() => mostUrgentFirst(currentDoses(doses, slotIds)), [doses, slotIds]);
-}
-
-/** One patient's doses with those that she has deleted, for a record of what she gave. */
-export function useLoggedDosesOf(slotId) {
-  return useSelection('doses', (doses) => Object.values(doses).filter((dose) => dose.slotId === slotId));
 }
 
 /** One patient's doses, most urgent first. */

@@ -1,5 +1,5 @@
+import {startOfMinute} from '../../common/time.js';
 import {useFromClock} from '../services/useFromClock.js';
-import {startOfMinute} from './schedule.js';
 
 /** The minute that it is, with a redraw as it turns. */
 export function useMinute() {

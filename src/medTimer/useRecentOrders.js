@@ -1,5 +1,5 @@
 import {useRecord, useStores} from '../storage/useStores.js';
-import {isSameDrug} from './doseEntry.js';
+import {isSameDrug} from './drugName.js';
 
 const RECORD_ID = 'orders';
 const MOST_KEPT = 20;

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {CardLine} from '../../brainSheet/CardLine.js';
 import {Column} from '../../components/Layout.js';
 import {Text} from '../../components/Text.js';
+import {CardLine} from '../../patients/CardLine.js';
 import {useSlot} from '../../patients/useSlots.js';
 
 /** The sheet's allergy row, for her to read. Our data can't match a drug against it safely. */

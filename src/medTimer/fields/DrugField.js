@@ -4,7 +4,7 @@ import choices from '../../../json/medTimer.json' with {type: 'json'};
 import {Column, Row} from '../../components/Layout.js';
 import {TextField} from '../../components/TextField.js';
 import {Tile} from '../../components/Tile.js';
-import {isSameDrug, MOST_DRUG_LENGTH} from '../doseEntry.js';
+import {isSameDrug, MOST_DRUG_LENGTH} from '../drugName.js';
 import {orderSummary} from '../orderSummary.js';
 import {useRecentOrders} from '../useRecentOrders.js';
 
