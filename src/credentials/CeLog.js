@@ -7,12 +7,12 @@ import {DamagedNotice} from '../components/DamagedNotice.js';
 import {EmptyState} from '../components/EmptyState.js';
 import {Column, Row} from '../components/Layout.js';
 import {ListScreen} from '../components/ListScreen.js';
+import {RecordCard} from '../components/RecordCard.js';
 import {Text} from '../components/Text.js';
 import {useRecords} from '../storage/useStores.js';
 import {oldestFirst} from './ceHours.js';
 import {CeProgress} from './CeProgress.js';
 import {soonestFirst} from './expiry.js';
-import {RecordCard} from './RecordCard.js';
 import {useCeExport} from './useCeExport.js';
 import {credentialName} from './wording.js';
 
@@ -20,8 +20,9 @@ function CourseCard({course}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {id, title, provider, hours, date} = course;
+  const edit = {label: t('common.edit'), icon: 'pencil-outline', onPress: () => navigate('Course', {id})};
   return (
-    <RecordCard kind="ceEntries" record={course} name={title} onEdit={() => navigate('Course', {id})}>
+    <RecordCard kind="ceEntries" record={course} name={title} onPress={edit.onPress} actions={[edit]}>
       <Text variant="strong">{title}</Text>
       <Text variant="small" tone="muted">
         {[t('credentials.ce.hours', {count: hours}), formatDate(date), provider].filter(Boolean).join(' · ')}

@@ -5,10 +5,10 @@ import {formatDate} from '../../common/time.js';
 import {Badge} from '../components/Badge.js';
 import {Button} from '../components/Button.js';
 import {Row} from '../components/Layout.js';
+import {RecordCard} from '../components/RecordCard.js';
 import {Text} from '../components/Text.js';
 import {CeProgress} from './CeProgress.js';
 import {expiryStatus, isLicense} from './expiry.js';
-import {RecordCard} from './RecordCard.js';
 import {storedKindOf, useToday} from './useCredentials.js';
 import {credentialName, daysLeftText} from './wording.js';
 
@@ -20,13 +20,15 @@ export function CredentialCard({credential}) {
   const name = credentialName(credential, t);
   const kind = storedKindOf(credential);
   const alert = daysLeft < 0 ? t('credentials.lapsed') : alertDays && t('credentials.alert', {days: alertDays});
+  const edit = () => navigate(isLicense(credential) ? 'License' : 'Certification', {id});
 
   return (
     <RecordCard
       kind={kind}
       record={credential}
       name={name}
-      onEdit={() => navigate(isLicense(credential) ? 'License' : 'Certification', {id})}
+      onPress={edit}
+      actions={[{label: t('common.edit'), icon: 'pencil-outline', onPress: edit}]}
       footer={
         <Row wrap spread style={styles.footer}>
           <Text variant="strong" tone={alert ? 'caution' : 'muted'}>
