@@ -6,6 +6,9 @@ import {Column, Row} from '../components/Layout.js';
 import {Text} from '../components/Text.js';
 import {isByWeight, workOutDose} from './cardDose.js';
 
+// Any larger, and a small phone parts the dose from its unit.
+const MOST_DOSE_SCALE = 1.5;
+
 /** "0.01 mg/kg × 14 kg, max 1 mg" */
 function working({total, ordered, min, max, isFromBand}, weightKg, t) {
   const basis = isFromBand ? 'codeCards.dose.byBand' : 'codeCards.dose.byWeight';
@@ -28,7 +31,9 @@ export function DoseCard({dose, weightKg}) {
     <Card tone="action" accessible>
       <Column gap={2}>
         <Text variant="strong">{dose.name}</Text>
-        <Text variant="result">{total ?? ordered}</Text>
+        <Text variant="result" maxFontSizeMultiplier={MOST_DOSE_SCALE}>
+          {total ?? ordered}
+        </Text>
         {strength && (
           <Text variant="title">
             {volume ? t('codeCards.dose.draw', {volume, strength}) : t('codeCards.dose.strength', {strength})}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button} from '../components/Button.js';
@@ -10,12 +11,11 @@ import {logLines, logText} from './logLines.js';
 
 const ENTRY_WIDTH = 110;
 
-/** While the code runs the newest entry leads, next to Undo. */
-export function LogCard({code}) {
-  const {t} = useTranslation();
+// Each tap in a code redraws the card, and must not wait for a long log.
+const LogLine = memo(function LogLine({time, elapsed, text}) {
   const flexBasis = ENTRY_WIDTH * useWindowDimensions().fontScale;
-  const rows = logLines(code, t).map(({time, elapsed, text}, index) => (
-    <Row key={index} wrap gap={0} accessible>
+  return (
+    <Row wrap gap={0} accessible>
       <Text variant="strong" style={[styles.entry, {flexBasis}]}>
         {text}
       </Text>
@@ -26,7 +26,13 @@ export function LogCard({code}) {
         <Text style={styles.time}>{time}</Text>
       </Row>
     </Row>
-  ));
+  );
+});
+
+/** While the code runs the newest entry leads, next to Undo. */
+export function LogCard({code}) {
+  const {t} = useTranslation();
+  const rows = logLines(code, t).map((line, index) => <LogLine key={index} {...line} />);
   return <Card style={styles.card}>{isRunning(code) ? rows.toReversed() : rows}</Card>;
 }
 
