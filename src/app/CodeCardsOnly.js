@@ -1,4 +1,10 @@
-import {NavigationContainer, useFocusEffect, useNavigation} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  StackActions,
+  useFocusEffect,
+  useNavigation,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
@@ -39,9 +45,13 @@ function TroubleScreen({onOpened}) {
 export function CodeCardsOnly({onOpened}) {
   const {t} = useTranslation();
   const theme = useTheme();
+  const container = useNavigationContainerRef();
+  // An alarm or a notice may lead to a tool that isn't here.
+  const showWhy = () => container.dispatch(StackActions.popTo('Trouble'));
+
   return (
     <LockContext value={LOCKED}>
-      <NavigationContainer theme={theme.navigation}>
+      <NavigationContainer ref={container} theme={theme.navigation} onUnhandledAction={showWhy}>
         <Stack.Navigator screenOptions={stackOptions(theme)}>
           <Stack.Screen name="Trouble" options={{title: t('brand.name')}}>
             {() => <TroubleScreen onOpened={onOpened} />}

@@ -4,6 +4,10 @@ import {useStores} from '../storage/useStores.js';
 import {CodeCardsOnly} from './CodeCardsOnly.js';
 import {NEEDED_AT_LAUNCH} from './storedKinds.js';
 
+function couldNotOpen(store) {
+  return !['loading', 'ready'].includes(store.getState().status);
+}
+
 /** Shows the app once her settings are open. If they won't open, she still has Code Cards. */
 export function LaunchGate({children}) {
   const stores = useStores();
@@ -11,12 +15,10 @@ export function LaunchGate({children}) {
   const carryOn = useCallback(() => setHasFailed(false), []);
 
   useEffect(() => {
-    function watch({status}) {
-      if (status !== 'ready') {
-        setHasFailed(true);
-      }
-    }
-    const stops = NEEDED_AT_LAUNCH.map((kind) => stores[kind].subscribe(watch));
+    const needed = NEEDED_AT_LAUNCH.map((kind) => stores[kind]);
+    const check = () => needed.some(couldNotOpen) && setHasFailed(true);
+    const stops = needed.map((store) => store.subscribe(check));
+    check();
     return () => stops.forEach((stop) => stop());
   }, [stores]);
 

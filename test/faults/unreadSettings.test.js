@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {NEEDED_AT_LAUNCH} from '../../src/app/storedKinds.js';
 import {launch, tap} from '../app.js';
 import {holdClockTicks} from '../clockTicks.js';
@@ -49,6 +49,13 @@ test('while her lock setting can’t be read, a card shows no patient', async ()
   await tap('Code Cards', 'Child cardiac arrest', 'Start code');
   expect(screen.getByLabelText('Weight')).toBeOnTheScreen();
   expect(screen.queryByText(/412/)).toBeNull();
+});
+
+test('an alarm for a tool that can’t open leads to the reason why', async () => {
+  const {notifications} = await launchWithTooNew('profile');
+  await tap('Code Cards');
+  await act(async () => notifications.tap({opens: {screen: 'MedTimer'}}));
+  expect(await screen.findByText('Update Penlight to open this')).toBeOnTheScreen();
 });
 
 test('recent picks that can’t be read don’t interrupt a calculation', async () => {
