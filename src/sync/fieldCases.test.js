@@ -1,5 +1,6 @@
 import {DAY_MS} from '../../common/time.js';
 import {EMAIL} from '../../test/account.js';
+import {testCertification, testLicense} from '../../test/credentials.js';
 import {createTestServer} from '../../test/server/testServer.js';
 import {signedInPhone, startPhone, syncEach, testCeEntry} from '../../test/syncedPhone.js';
 
@@ -116,6 +117,16 @@ test('an edit made while the other phone’s is coming down survives', async () 
   expect(a.ceEntries.get('sepsis')).toMatchObject({hours: 4, title: 'Sepsis 2027'});
 });
 
+test('a phone whose clock is a day ahead doesn’t outrank a later edit', async () => {
+  const {a, b} = await twoPhones();
+  b.phone.clock.advance(DAY_MS);
+  await b.ceEntries.merge('sepsis', {hours: 3});
+  await b.sync();
+  await a.ceEntries.merge('sepsis', {hours: 4});
+  await syncEach(a, b);
+  expect(b.ceEntries.get('sepsis').hours).toBe(4);
+});
+
 test('an edit from a phone whose clock is a day behind is not lost', async () => {
   const {a, b} = await twoPhones();
   b.phone.clock.advance(-DAY_MS);
@@ -146,6 +157,19 @@ test('what she saved in a month offline is kept and merged when she signs in', a
   await syncEach(offline, a);
   expect(offline.ceEntries.all()).toEqual([testCeEntry('wounds'), SEPSIS]);
   expect(a.ceEntries.all()).toEqual([SEPSIS, testCeEntry('wounds')]);
+});
+
+test.each([
+  ['templates', {id: 'nights', name: 'Nights', shiftType: 'icu', builtIn: false, rows: []}],
+  ['licenses', testLicense()],
+  ['certifications', testCertification()],
+])('%s saved before she signed in reach her other phone', async (kind, record) => {
+  const {server, a} = await twoPhones();
+  const offline = await startPhone({server});
+  await offline[kind].put(record);
+  await offline.signIn();
+  await syncEach(offline, a);
+  expect(a[kind].all()).toEqual([record]);
 });
 
 test('a new phone’s onboarding does not write over the account’s profile', async () => {
