@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {AlarmBanner} from '../alarms/AlarmBanner.js';
 import {Badge} from '../components/Badge.js';
 import {Button} from '../components/Button.js';
@@ -24,9 +23,7 @@ import {StepTimers} from './StepTimers.js';
 import {UnsavedCode} from './UnsavedCode.js';
 import {useCode} from './useCode.js';
 import {useKeepAwake} from './useKeepAwake.js';
-
-// Under large text on a small phone, pinned clocks and tiles would leave no room for the step.
-const HEIGHT_TO_PIN = 420;
+import {useRoomToPin} from './useRoomToPin.js';
 
 /** An arrest card's title says who it is for, which leaves this room for its clocks. */
 function CardHeader({card, code, change, audience}) {
@@ -50,8 +47,7 @@ function CodeCard({card, patient}) {
   const [showsAll, setShowsAll] = useState(false);
   const step = currentStep(card, code);
   const parts = {card, code, change};
-  const {height, fontScale} = useWindowDimensions();
-  const canPin = height / fontScale >= HEIGHT_TO_PIN;
+  const canPin = useRoomToPin();
   const isInArrest = card.isArrest && isRunning(code);
   const mainTiles = isInArrest && <EventTiles events={card.pinnedEvents} code={code} change={change} />;
   const header = <CardHeader {...parts} audience={(!showsAll && step.audience) || card.audience} />;

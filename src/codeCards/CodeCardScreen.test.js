@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
+import {DeviceEventEmitter, ScrollView} from 'react-native';
 import {openApp, tap, type} from '../../test/app.js';
 import {holdClockTicks} from '../../test/clockTicks.js';
 import {testSlot} from '../../test/patients.js';
@@ -90,4 +91,13 @@ test('the screen stays awake until the last card closes', async () => {
   expect(keepAwake.isOn).toBe(true);
   await tap('Go back');
   expect(keepAwake.isOn).toBe(false);
+});
+
+test('when the keyboard leaves little room, the clocks scroll with the step', async () => {
+  const scrollingClocks = () => within(screen.UNSAFE_getAllByType(ScrollView).at(-1)).queryAllByRole('timer');
+  await openCard('Child cardiac arrest');
+  await tap('Start code');
+  expect(scrollingClocks()).toHaveLength(0);
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 700}}));
+  expect(scrollingClocks()).toHaveLength(3);
 });
