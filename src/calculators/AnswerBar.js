@@ -8,6 +8,8 @@ import {patientLabel} from '../patients/patientLabel.js';
 import {WarningBadges} from './WarningBadges.js';
 
 const ANSWER_WIDTH = 160;
+// Room for a result from the start, so that the bar doesn't grow over the field that she is typing in.
+const ANSWER_HEIGHT = {usual: 64, withName: 84};
 // Still the largest text on the screen. Any larger, and the bar would leave no room for the fields.
 const MOST_RESULT_SCALE = 1.4;
 
@@ -44,6 +46,7 @@ export function AnswerBar({answer, slot, caption, children}) {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const whose = whoseWeight(answer.weightKg, slot, t);
+  const minHeight = (slot?.name ? ANSWER_HEIGHT.withName : ANSWER_HEIGHT.usual) * fontScale;
   useClearOfSnackbar(!answer.error);
 
   return (
@@ -53,7 +56,7 @@ export function AnswerBar({answer, slot, caption, children}) {
         accessible
         role="status"
         aria-live="polite"
-        style={[styles.answer, {flexBasis: ANSWER_WIDTH * fontScale}]}
+        style={[styles.answer, {flexBasis: ANSWER_WIDTH * fontScale, minHeight}]}
       >
         {answer.error ? (
           <Text variant="strong" tone="muted">
@@ -78,6 +81,5 @@ export function AnswerBar({answer, slot, caption, children}) {
 
 const styles = StyleSheet.create({
   bar: {justifyContent: 'flex-end'},
-  // Room for a result from the start, so that the bar doesn't grow over the field that she is typing in.
-  answer: {flexGrow: 1, flexShrink: 1, minHeight: 64, justifyContent: 'center'},
+  answer: {flexGrow: 1, flexShrink: 1, justifyContent: 'center'},
 });

@@ -11,15 +11,15 @@ const STYLE = safeHtml`
   * { box-sizing: border-box; }
   body { margin: 0; font: 7.5pt/1.15 Helvetica, Arial, sans-serif; overflow-wrap: break-word; }
   h1 { margin: 0 0 4pt; font-size: 12pt; }
-  h2 { margin: 5pt 0 2pt; font-size: 9pt; break-after: avoid; }
+  h2 { margin: 4pt 0 1pt; font-size: 9pt; break-after: avoid; }
   section { display: flex; flex-wrap: wrap; border: solid gray; border-width: 0.5pt 0 0 0.5pt; }
-  section > div, th, td { padding: 2pt 3pt; border: solid gray; border-width: 0 0.5pt 0.5pt 0; text-align: left; }
-  section > div { flex: 1 1 33%; min-width: 0; min-height: 28pt; }
+  section > div, th, td { padding: 1pt 3pt; border: solid gray; border-width: 0 0.5pt 0.5pt 0; text-align: left; }
+  section > div { flex: 1 1 33%; min-width: 0; min-height: 26pt; }
   section > * { break-inside: avoid; }
   b { display: block; }
   table { width: 100%; border-spacing: 0; table-layout: fixed; font: inherit; }
   td { height: 14pt; }
-  span { display: inline-block; max-width: 100%; margin: 1pt 6pt 0 0; }
+  span { display: inline-block; max-width: 100%; margin: 1pt 4pt 0 0; }
   i { display: inline-block; width: 6pt; height: 6pt; margin-right: 2pt; border: 0.5pt solid black; }`;
 
 function box(label, options = []) {
