@@ -21,10 +21,18 @@ function Glance() {
   const {ShiftGlance} = require('./glance/ShiftGlance.js');
   return (
     <PatientData>
-      <CrashBoundary screen="Home">
-        <ShiftGlance />
-      </CrashBoundary>
+      <ShiftGlance />
     </PatientData>
+  );
+}
+
+/** A fault above the tiles mustn't take them with it: they are her way to Code Cards. */
+function Part({name, children}) {
+  const {t} = useTranslation();
+  return (
+    <CrashBoundary screen="Home" notice={t(`home.crashed.${name}`)}>
+      {children}
+    </CrashBoundary>
   );
 }
 
@@ -37,11 +45,23 @@ export function HomeScreen({navigation}) {
 
   return (
     <Screen header={<HomeHeader />} footer={hasPatients && <ShiftBar />}>
-      <RunningCodeBanner />
-      <AlarmBanner />
-      {hasPatients && <Glance />}
-      <CredentialAlerts />
-      <AccountBanner />
+      <Part name="code">
+        <RunningCodeBanner />
+      </Part>
+      <Part name="alarms">
+        <AlarmBanner />
+      </Part>
+      {hasPatients && (
+        <Part name="glance">
+          <Glance />
+        </Part>
+      )}
+      <Part name="credentials">
+        <CredentialAlerts />
+      </Part>
+      <Part name="account">
+        <AccountBanner />
+      </Part>
       {shownTiles.length > 0 ? (
         <TileGrid tiles={shownTiles} />
       ) : (

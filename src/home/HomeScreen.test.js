@@ -86,3 +86,11 @@ test('with every tile hidden, Home offers the way back', async () => {
   await tap('Choose tools', 'Labs', 'Done');
   expect(shownTiles()).toEqual(['Labs']);
 });
+
+test('a crash in the glance says what is missing, and leaves the tiles', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  await openApp({slots: [testSlot({labs: null})]});
+  logError.mockRestore();
+  expect(screen.getByText(/can’t show what is due or critical/)).toBeOnTheScreen();
+  expect(shownTiles()).toEqual(['Brain Sheets', 'Calculators', 'Labs']);
+});
