@@ -20,7 +20,7 @@ function measure(strip, hz) {
     return {found: false, reason: 'tooShort', strip};
   }
   const reading = readSignal({millivolts: new Float32Array(strip.millivolts.slice(0, MAX_SECONDS * hz)), hz});
-  const tempered = (guess) => ({...guess, confidence: guess.confidence * strip.quality});
+  const tempered = (guess) => ({...guess, confidence: Math.round(100 * guess.confidence * strip.quality) / 100});
   return {found: true, ...tempered(reading), alternates: reading.alternates.map(tempered), hz, strip};
 }
 

@@ -60,6 +60,7 @@ async function scoreStrips(strips) {
     wrongScales += Number(result.found && hasWrongScale(result, camera));
   }
   printScores(readings);
+  console.log(`Strips found: ${readings.filter(({reading}) => reading).length} of ${readings.length}`);
   console.log(`Time scale out by more than ${100 * SCALE_TOLERANCE}%: ${wrongScales}`);
 }
 

@@ -1,5 +1,5 @@
 // A heated stylus barely marks the paper during a QRS. What is left is a break in the line, with a tip above or below.
-import {chunks, median, rangeOf, valueAt} from './numbers.js';
+import {chunks, median, span, valueAt} from './numbers.js';
 
 const WEAK_SHARE = 0.6;
 const WIDEST_BREAK_MM = 3.5;
@@ -75,7 +75,7 @@ function redraw(rows, {first, last, tips}, pxPerMm) {
 export function addFaintTips(ink, {left, noise}, rows, pxPerMm) {
   const breaks = breaksIn(ink, left, rows, pxPerMm).map((gap) => {
     // Erasing a dark grid line leaves a break too, but a narrow or level one, with scraps of the line beside it.
-    const isLevel = rangeOf(rows.slice(gap.first - 2, gap.last + 3)) < 0.4 * pxPerMm;
+    const isLevel = span(rows.slice(gap.first - 2, gap.last + 3)) < 0.4 * pxPerMm;
     const caution = (gap.last - gap.first < 0.5 * pxPerMm ? 2 : 1) * (isLevel ? 1.5 : 1);
     const faint = caution * Math.max(FAINT_SHARE * gap.pen, noise, 4);
     const tips = [-1, 1].flatMap((way) => tipOf(ink, left, rows, gap, way, faint, pxPerMm));

@@ -1,7 +1,7 @@
 // Stage 1. The paper is wherever two families of fine lines cross, and their slopes show how it lies.
 import {fitLie} from './fitLie.js';
 import {lineSlope, TILE} from './lineSlope.js';
-import {rangeOf, spread} from './numbers.js';
+import {span, spread} from './numbers.js';
 import {transposed} from './planes.js';
 
 const MAX_TILES = 280;
@@ -32,7 +32,7 @@ function* measureTiles(grey, spacing) {
 
 function extent(points, key, margin = 0) {
   const values = points.map((point) => point[key]);
-  return {first: Math.min(...values) - margin, size: Math.round(rangeOf(values) + 2 * margin)};
+  return {first: Math.min(...values) - margin, size: Math.round(span(values) + 2 * margin)};
 }
 
 function overlap(one, other) {

@@ -1,5 +1,5 @@
 import {followLine} from './followLine.js';
-import {chunks, median, quantile, rangeOf, spread, sum, withoutDrift} from './numbers.js';
+import {chunks, median, quantile, span, spread, sum, withoutDrift} from './numbers.js';
 import {LONG_PIECE_MM, piecesOf, withoutScraps} from './pieces.js';
 import {findStrokes, gapBetween, lengthOf, middleOf} from './strokes.js';
 
@@ -12,7 +12,7 @@ const MIN_UNBROKEN_SHARE = 0.55;
 function wanderOf(middles) {
   const levels = chunks(middles, middles.length / 10).map(median);
   const straight = spread(levels[0], levels.at(-1), levels.length);
-  return rangeOf(levels.map((level, index) => level - straight[index]));
+  return span(levels.map((level, index) => level - straight[index]));
 }
 
 /** `swingMm` is the usual height of the waves, and `sharpness` how much steeper than usual the steepest are. */
@@ -20,7 +20,7 @@ function describe(strokes, pxPerMm) {
   const [left, right] = [strokes[0].x, strokes.at(-1).x];
   const middles = strokes.map(middleOf);
   const lengths = strokes.map(lengthOf);
-  const swings = chunks(withoutDrift(middles, 8 * pxPerMm), 40 * pxPerMm).map(rangeOf);
+  const swings = chunks(withoutDrift(middles, 8 * pxPerMm), 40 * pxPerMm).map(span);
   const pieces = piecesOf(strokes, 0.2 * pxPerMm).filter((piece) => piece.length > LONG_PIECE_MM * pxPerMm);
   return {
     strokes,
@@ -28,7 +28,7 @@ function describe(strokes, pxPerMm) {
     right,
     y: median(middles),
     swingMm: quantile(swings, 0.4) / pxPerMm,
-    heightMm: median(chunks(middles, middles.length / 3).map(rangeOf)) / pxPerMm,
+    heightMm: median(chunks(middles, middles.length / 3).map(span)) / pxPerMm,
     wanderMm: wanderOf(middles) / pxPerMm,
     thicknessMm: quantile(lengths, 0.1) / pxPerMm,
     sharpness: quantile(lengths, 0.985) / median(lengths),

@@ -31,7 +31,7 @@ export function isPlainlyEcg(trace, {millimetres, clarity, hasBothBoxes}) {
  */
 export function looksLikeChart({swingMm, wanderMm, sharpness}, {hasSmallBoxes, millimetres}) {
   const wanders = sharpness < 3.5 && wanderMm > Math.max(2.5, swingMm) * (hasSmallBoxes ? 2 : 0.9);
-  return wanders || (sharpness < 2.3 && !hasSmallBoxes && millimetres.at(-1) < 125);
+  return wanders || (sharpness < 4 && !hasSmallBoxes && millimetres.at(-1) < 125);
 }
 
 /** How the line's brightness compares with the paper above and below it, at spots along its way. */
@@ -59,6 +59,6 @@ export function isPenLine(line, flat, pxPerMm) {
     spots.map(({leadOverGrid}) => leadOverGrid),
     0.4,
   );
-  const isClearTrace = !isFlat(line) && line.unbroken > 0.8 && (line.swingMm > 3.5 || line.ink > 2 * FAINTEST_INK);
+  const isClearTrace = !isFlat(line) && line.unbroken > 0.8 && (line.swingMm > 6 || line.ink > 2 * FAINTEST_INK);
   return median(spots.map(({contrast}) => contrast)) >= LEAST_CONTRAST && (isClearTrace || lead > 0.06);
 }

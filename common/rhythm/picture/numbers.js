@@ -1,28 +1,4 @@
-export function clamp(value, low, high) {
-  return Math.min(high, Math.max(low, value));
-}
-
-export function sum(values) {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-export function quantile(values, share) {
-  return new Float32Array(values).sort()[Math.round(share * (values.length - 1))];
-}
-
-export function median(values) {
-  return quantile(values, 0.5);
-}
-
-export function rangeOf(values) {
-  return Math.max(...values) - Math.min(...values);
-}
-
-/** The item with the highest score. */
-export function best(items, scoreOf) {
-  const scores = items.map(scoreOf);
-  return items[scores.indexOf(Math.max(...scores))];
-}
+export {best, clamp, median, quantile, span, sum} from '../signal/statistics.js';
 
 /** `count` evenly spaced numbers from `first` to `last`. A single one lies midway. */
 export function spread(first, last, count) {

@@ -1,7 +1,7 @@
 import {centreLine} from './centreLine.js';
 import {findTraces} from './findTraces.js';
 import {inkOnScreen} from './ink.js';
-import {best, chunks, median, quantile, rangeOf} from './numbers.js';
+import {best, chunks, median, quantile, span} from './numbers.js';
 import {transposed} from './planes.js';
 import {toSamples} from './samples.js';
 import {flatten, transposedSheet} from './sheet.js';
@@ -61,7 +61,7 @@ function atUsualSize(samples) {
     samples.map(({millivolts}) => millivolts),
     samples.length / 3,
   );
-  const gain = USUAL_HEIGHT_MV / median(parts.map(rangeOf));
+  const gain = USUAL_HEIGHT_MV / median(parts.map(span));
   return samples.map(({millivolts, upX, upY, ...rest}) => ({
     ...rest,
     millivolts: millivolts * gain,
