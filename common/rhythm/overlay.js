@@ -1,5 +1,5 @@
 // Where a result's times lie in the picture that was read, in that picture's pixels.
-import {clamp, valueAt} from './picture/numbers.js';
+import {clamp, valueAt} from './numbers.js';
 
 const MARK_TOP_MV = 1.2;
 const MARK_BOTTOM_MV = -0.7;

@@ -1,5 +1,5 @@
+import {best, clamp} from '../../common/rhythm/numbers.js';
 import {HZ} from '../../common/rhythm/signal/filters.js';
-import {best, clamp} from '../../common/rhythm/signal/statistics.js';
 import {surveyStrip} from '../../common/rhythm/signal/surveyStrip.js';
 import {degrade} from './degrade.js';
 

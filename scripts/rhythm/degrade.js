@@ -1,6 +1,6 @@
+import {clamp, median} from '../../common/rhythm/numbers.js';
 import {resample} from '../../common/rhythm/signal/cleanTrace.js';
 import {addWave, bridge, cutWave, peaks, rises, samplesIn} from '../../common/rhythm/signal/filters.js';
-import {clamp, median} from '../../common/rhythm/signal/statistics.js';
 
 const MM_PER_SECOND = 25;
 const MM_PER_MILLIVOLT = 10;

@@ -1,5 +1,5 @@
+import {quantile} from '../../common/rhythm/numbers.js';
 import {applyLayer, inputsOf, softmax} from '../../common/rhythm/signal/network.js';
-import {quantile} from '../../common/rhythm/signal/statistics.js';
 
 const HIDDEN_UNITS = 64;
 const STEPS = 600_000;

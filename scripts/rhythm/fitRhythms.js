@@ -2,9 +2,9 @@
 import {writeFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import {format, resolveConfig} from 'prettier';
+import {best, mean} from '../../common/rhythm/numbers.js';
 import {describeStrip} from '../../common/rhythm/signal/features/describeStrip.js';
 import {nameRhythm} from '../../common/rhythm/signal/nameRhythm.js';
-import {best, mean} from '../../common/rhythm/signal/statistics.js';
 import {surveyStrip} from '../../common/rhythm/signal/surveyStrip.js';
 import {print} from '../bench/measure.js';
 import {asPhotographed} from './asPhotographed.js';

@@ -1,6 +1,6 @@
+import {differences} from '../../common/rhythm/numbers.js';
 import {resample} from '../../common/rhythm/signal/cleanTrace.js';
 import {addWave, bridge, cutWave, HZ} from '../../common/rhythm/signal/filters.js';
-import {differences} from '../../common/rhythm/signal/statistics.js';
 import {surveyStrip} from '../../common/rhythm/signal/surveyStrip.js';
 import {CENTRE} from '../../common/rhythm/signal/typicalBeat.js';
 

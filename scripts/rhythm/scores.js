@@ -1,5 +1,5 @@
+import {mean, ratio, shareOf, sum} from '../../common/rhythm/numbers.js';
 import {REASSURING} from '../../common/rhythm/signal/reassurance.js';
-import {mean, ratio, shareOf, sum} from '../../common/rhythm/signal/statistics.js';
 import {print} from '../bench/measure.js';
 
 const COMMON = ['sinus', 'sinus-brady', 'sinus-tachy', 'afib', 'avb1', 'pvc'];

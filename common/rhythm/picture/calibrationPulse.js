@@ -1,4 +1,4 @@
-import {median} from './numbers.js';
+import {median} from '../numbers.js';
 import {SAMPLES_PER_MM} from './samples.js';
 
 const END_ZONE = 25 * SAMPLES_PER_MM;

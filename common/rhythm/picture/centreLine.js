@@ -1,4 +1,4 @@
-import {quantile} from './numbers.js';
+import {quantile} from '../numbers.js';
 
 const EDGE_SHARE = 0.4;
 

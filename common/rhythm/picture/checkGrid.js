@@ -1,8 +1,8 @@
 // Ruled paper, wood grain and a chart's axis each look like part of an ECG grid. These checks ask for the rest.
+import {median, spread} from '../numbers.js';
 import {BOX_MM, roughScale} from './gridLines.js';
 import {gridProfile} from './gridProfile.js';
 import {lineSpacing, prominence} from './lineSpacing.js';
-import {median, spread} from './numbers.js';
 
 const MIN_CLARITY = 2;
 

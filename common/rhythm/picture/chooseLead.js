@@ -1,5 +1,5 @@
+import {best} from '../numbers.js';
 import {isFlat} from './lineKinds.js';
-import {best} from './numbers.js';
 
 // Three or six rows of short leads, with one or two long rhythm strips below them.
 const ROWS_WITH_A_RHYTHM_STRIP = [4, 5, 7];

@@ -1,5 +1,5 @@
 // A phone held flat over a desk can't tell which way is up, so the trace itself has to.
-import {smooth, sum, withoutDrift} from './numbers.js';
+import {smooth, sum, withoutDrift} from '../numbers.js';
 import {SAMPLES_PER_MM} from './samples.js';
 
 const STRIDE = 4;

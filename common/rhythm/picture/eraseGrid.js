@@ -1,4 +1,4 @@
-import {chunks, quantile, spread} from './numbers.js';
+import {chunks, quantile, spread} from '../numbers.js';
 import {transposed} from './planes.js';
 
 const SAMPLES = 12;

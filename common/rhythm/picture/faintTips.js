@@ -1,5 +1,5 @@
 // A heated stylus barely marks the paper during a QRS. What is left is a break in the line, with a tip above or below.
-import {chunks, median, span, valueAt} from './numbers.js';
+import {chunks, median, span, valueAt} from '../numbers.js';
 
 const WEAK_SHARE = 0.6;
 const WIDEST_BREAK_MM = 3.5;

@@ -1,7 +1,7 @@
 // Stage 1. The paper is wherever two families of fine lines cross, and their slopes show how it lies.
+import {span, spread} from '../numbers.js';
 import {fitLie} from './fitLie.js';
 import {lineSlope, TILE} from './lineSlope.js';
-import {span, spread} from './numbers.js';
 import {transposed} from './planes.js';
 
 const MAX_TILES = 280;

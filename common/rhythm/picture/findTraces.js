@@ -1,5 +1,5 @@
+import {chunks, median, quantile, span, spread, sum, withoutDrift} from '../numbers.js';
 import {followLine} from './followLine.js';
-import {chunks, median, quantile, span, spread, sum, withoutDrift} from './numbers.js';
 import {LONG_PIECE_MM, piecesOf, withoutScraps} from './pieces.js';
 import {findStrokes, gapBetween, lengthOf, middleOf} from './strokes.js';
 

@@ -1,5 +1,5 @@
+import {best, clamp, sum} from '../numbers.js';
 import {fitBend, strayAt} from './bend.js';
-import {best, clamp, sum} from './numbers.js';
 
 const SAME_TILT = 0.1;
 

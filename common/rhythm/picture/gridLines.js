@@ -1,6 +1,6 @@
 // Stage 2. The grid's big boxes are 5 mm, and its small ones 1 mm.
+import {median} from '../numbers.js';
 import {lineSpacing, prominence} from './lineSpacing.js';
-import {median} from './numbers.js';
 
 export const BOX_MM = 5;
 

@@ -1,4 +1,4 @@
-import {chunks, clamp, quantile, withoutDrift} from './numbers.js';
+import {chunks, clamp, quantile, withoutDrift} from '../numbers.js';
 import {OUTSIDE} from './planes.js';
 import {bandOf, flatten} from './sheet.js';
 

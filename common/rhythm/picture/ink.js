@@ -1,5 +1,5 @@
 // Ink is how far a pixel stands out from its surroundings, from 0 to 255. Shadow and uneven light drop out of it.
-import {valueAt} from './numbers.js';
+import {valueAt} from '../numbers.js';
 import {createPlane, OUTSIDE} from './planes.js';
 import {inSteps} from './steps.js';
 

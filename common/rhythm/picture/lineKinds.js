@@ -1,4 +1,4 @@
-import {median, quantile, spread} from './numbers.js';
+import {median, quantile, spread} from '../numbers.js';
 import {middleOf} from './strokes.js';
 
 const THICKEST_PEN_MM = 2.6;

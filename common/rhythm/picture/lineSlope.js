@@ -1,4 +1,4 @@
-import {median} from './numbers.js';
+import {median} from '../numbers.js';
 
 /** The side of the square of pixels that `lineSlope` needs around its point. */
 export const TILE = 36;

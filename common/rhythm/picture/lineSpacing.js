@@ -1,4 +1,4 @@
-import {median, spread, sum} from './numbers.js';
+import {median, spread, sum} from '../numbers.js';
 import {spectrum} from './spectrum.js';
 
 const HARMONIC_WEIGHTS = [1, 0.8, 0.65, 0.55, 0.5];

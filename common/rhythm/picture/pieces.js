@@ -1,4 +1,4 @@
-import {median, quantile} from './numbers.js';
+import {median, quantile} from '../numbers.js';
 import {gapBetween, lengthOf} from './strokes.js';
 
 /** Printed letters are narrower than this, so text falls apart into shorter pieces. */

@@ -1,4 +1,4 @@
-import {clamp} from './numbers.js';
+import {clamp} from '../numbers.js';
 
 // A monitor's perspective can't be undone, so its beats look less even than they are.
 const MONITOR_QUALITY = 0.85;

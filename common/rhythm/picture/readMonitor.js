@@ -1,7 +1,7 @@
+import {best, chunks, median, quantile, span} from '../numbers.js';
 import {centreLine} from './centreLine.js';
 import {findTraces} from './findTraces.js';
 import {inkOnScreen} from './ink.js';
-import {best, chunks, median, quantile, span} from './numbers.js';
 import {transposed} from './planes.js';
 import {toSamples} from './samples.js';
 import {flatten, transposedSheet} from './sheet.js';

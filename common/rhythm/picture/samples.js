@@ -1,4 +1,4 @@
-import {median, valueAt} from './numbers.js';
+import {median, valueAt} from '../numbers.js';
 
 export const SAMPLES_PER_MM = 10;
 

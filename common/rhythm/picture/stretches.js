@@ -1,4 +1,4 @@
-import {best} from './numbers.js';
+import {best} from '../numbers.js';
 import {SAMPLES_PER_MM} from './samples.js';
 
 // A gap this wide could hide a beat, which would read as a pause.

@@ -1,5 +1,5 @@
 // A stroke is an unbroken run of ink down one column: `{x, top, bottom, peak, darkness}`.
-import {clamp, median, quantile, spread} from './numbers.js';
+import {clamp, median, quantile, spread} from '../numbers.js';
 import {inSteps} from './steps.js';
 
 const SAMPLE_COLUMNS = 48;

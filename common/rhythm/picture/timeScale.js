@@ -1,6 +1,6 @@
+import {valueAt} from '../numbers.js';
 import {gridProfile} from './gridProfile.js';
 import {lineSpacing, prominence} from './lineSpacing.js';
-import {valueAt} from './numbers.js';
 
 const BAND_MM = 11;
 const WINDOW_MM = 45;

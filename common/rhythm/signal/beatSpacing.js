@@ -1,7 +1,7 @@
+import {best, differences, mean, median, ratio, span} from '../numbers.js';
 import {cleanTrace} from './cleanTrace.js';
 import {HZ} from './filters.js';
 import {findBeats} from './findBeats.js';
-import {best, differences, mean, median, ratio, span} from './statistics.js';
 
 /** The lengths of time that a monitor's trace might cover, likeliest first. */
 const GUESSED_SECONDS = [6.3, 5, 8, 4, 10, 3.2, 12.5, 2.5];

@@ -1,5 +1,5 @@
+import {mean, median} from '../numbers.js';
 import {HZ, smooth, subtract} from './filters.js';
-import {mean, median} from './statistics.js';
 
 const BASELINE_HZ = 25;
 const BASELINE_REACH = 12;

@@ -1,4 +1,4 @@
-import {clamp, ratio} from './statistics.js';
+import {clamp, ratio} from '../numbers.js';
 
 /** Every stage works at this many samples a second. */
 export const HZ = 250;

@@ -1,6 +1,6 @@
+import {median, quantile, ratio} from '../numbers.js';
 import {humps, msIn, peaks, rises, samplesIn, smooth} from './filters.js';
 import {takeSecondLook} from './secondLook.js';
-import {median, quantile, ratio} from './statistics.js';
 
 const REFRACTORY_MS = 190;
 const LEAST_SWING_MV = 0.015;

@@ -1,7 +1,7 @@
+import {shareOf, span} from '../numbers.js';
 import {smooth} from './filters.js';
 import {runNetwork} from './network.js';
 import {mayReassure, REASSURING} from './reassurance.js';
-import {shareOf, span} from './statistics.js';
 import {textbookRhythm} from './textbookRules.js';
 
 const RULE_WEIGHT = 0.6;

@@ -1,4 +1,4 @@
-import {sum} from './statistics.js';
+import {sum} from '../numbers.js';
 
 /** A feature's rank among the fitted strips, from -2 to 2, read off its `quantiles`. No value lies beyond the ends. */
 function rankOf(value, quantiles) {

@@ -1,5 +1,5 @@
+import {median, ratio} from '../numbers.js';
 import {addWave, bestPlace, bridge, cutWave, excerpt, humps, likeness, peaks, samplesIn, smooth} from './filters.js';
-import {median, ratio} from './statistics.js';
 import {CENTRE} from './typicalBeat.js';
 import {EARLIEST_P, LATEST_P, P_REACH_MS, P_SMOOTHING_MS} from './waveEdges.js';
 

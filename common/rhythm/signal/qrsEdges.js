@@ -1,5 +1,5 @@
+import {quantile} from '../numbers.js';
 import {bestPlace, humps, rises, samplesIn, smooth} from './filters.js';
-import {quantile} from './statistics.js';
 
 const NEAR_CENTRE = samplesIn(60);
 const SURROUNDINGS = samplesIn(300);

@@ -1,6 +1,6 @@
 // Judged by size alone, some beats are missed and some other things pass for beats. Their neighbours tell which.
+import {differences, median} from '../numbers.js';
 import {bestPlace, cutWave, excerpt, likeness, samplesIn} from './filters.js';
-import {differences, median} from './statistics.js';
 
 const P_REACH = samplesIn(64);
 const EARLIEST_TWIN = samplesIn(300);

@@ -1,8 +1,8 @@
+import {differences, median} from '../numbers.js';
 import {cleanTrace} from './cleanTrace.js';
 import {samplesIn} from './filters.js';
 import {findBeats} from './findBeats.js';
 import {findPWaves} from './pWaves.js';
-import {differences, median} from './statistics.js';
 import {findTypicalBeat} from './typicalBeat.js';
 import {findWaves} from './waveEdges.js';
 

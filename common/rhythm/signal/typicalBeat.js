@@ -1,5 +1,5 @@
+import {best, clamp, differences, mean, median} from '../numbers.js';
 import {bestPlace, excerpt, likeness, samplesIn, smooth} from './filters.js';
-import {best, clamp, differences, mean, median} from './statistics.js';
 
 const QRS_REACH = samplesIn(90);
 const MOST_SHIFT = samplesIn(32);

@@ -1,6 +1,6 @@
+import {clamp} from '../numbers.js';
 import {bestPlace, bridge, humps, HZ, samplesIn, smooth} from './filters.js';
 import {findQrs} from './qrsEdges.js';
-import {clamp} from './statistics.js';
 import {CENTRE} from './typicalBeat.js';
 
 /** A P wave peaks this far before its QRS starts, at the most and at the least. */

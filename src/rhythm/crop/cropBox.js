@@ -1,5 +1,5 @@
 // A box gives each of its edges as a share of the photo's width or height.
-import {clamp} from '../../../common/rhythm/picture/numbers.js';
+import {clamp} from '../../../common/rhythm/numbers.js';
 
 export const WHOLE_PHOTO = {left: 0, top: 0, right: 1, bottom: 1};
 export const EDGES = ['top', 'bottom', 'left', 'right'];

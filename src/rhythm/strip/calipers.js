@@ -1,6 +1,6 @@
 // Calipers are two legs, {first, second}, each in seconds from the start of the trace.
+import {clamp} from '../../../common/rhythm/numbers.js';
 import {durationOf} from '../../../common/rhythm/overlay.js';
-import {clamp} from '../../../common/rhythm/picture/numbers.js';
 import {MINUTE_MS, SECOND_MS} from '../../../common/time.js';
 
 export const LEGS = ['first', 'second'];

@@ -1,6 +1,6 @@
+import {clamp, differences, mean, median, quantile, ratio, rootMeanSquare, shareOf, span} from '../../numbers.js';
 import {bridge, humps, msIn, smooth} from '../filters.js';
 import {strongestRepeat} from '../repeats.js';
-import {clamp, differences, mean, median, quantile, ratio, rootMeanSquare, shareOf, span} from '../statistics.js';
 import {CENTRE} from '../typicalBeat.js';
 
 /** The share of P waves that keep time, allowing for one that a QRS hides. */

@@ -1,5 +1,5 @@
+import {differences, mean, median, quantile, shareOf} from '../../numbers.js';
 import {HZ, msIn} from '../filters.js';
-import {differences, mean, median, quantile, shareOf} from '../statistics.js';
 
 /** How fast and how evenly the beats come. Changes are shares of the usual gap between beats. */
 export function timingFeatures({trace, beats, gaps, gap}) {

@@ -1,5 +1,5 @@
+import {best, median, ratio, rootMeanSquare, shareOf, span, sum} from '../../numbers.js';
 import {excerpt, humps, msIn, samplesIn} from '../filters.js';
-import {best, median, ratio, rootMeanSquare, shareOf, span, sum} from '../statistics.js';
 import {CENTRE} from '../typicalBeat.js';
 
 const FAST_GAP = samplesIn(600);

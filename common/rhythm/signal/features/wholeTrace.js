@@ -1,6 +1,6 @@
+import {median, quantile, ratio, rootMeanSquare} from '../../numbers.js';
 import {rises, smooth} from '../filters.js';
 import {strongestRepeat} from '../repeats.js';
-import {median, quantile, ratio, rootMeanSquare} from '../statistics.js';
 
 /** What needs no beats to be found. VT and VF never rest on a baseline, and only VT repeats itself. */
 export function wholeTraceFeatures({trace}) {
