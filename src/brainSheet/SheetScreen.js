@@ -10,7 +10,6 @@ import {SheetDoses} from '../medTimer/SheetDoses.js';
 import {PatientBanner} from '../patients/PatientBanner.js';
 import {useSlot} from '../patients/useSlots.js';
 import {DripCards} from './drips/DripCards.js';
-import {RevealContext, useScroller} from './drips/useScrollIntoView.js';
 import {memoWhileTyping} from './memoWhileTyping.js';
 import {SheetRows} from './rows/SheetRows.js';
 import {SheetBar} from './SheetBar.js';
@@ -24,7 +23,6 @@ export function SheetScreen({navigation, route}) {
   const {t} = useTranslation();
   const {slotId, doseId} = route.params;
   const slot = useSlot(slotId);
-  const {scrollProps, reveal} = useScroller();
 
   function actionFor(screen, labelKey, icon) {
     return {label: t(labelKey), icon, onPress: () => navigation.navigate(screen, {slotId})};
@@ -35,11 +33,7 @@ export function SheetScreen({navigation, route}) {
   const saveTemplate = actionFor('SaveTemplate', 'brainSheet.templates.saveAs', 'content-save-outline');
 
   return (
-    <Screen
-      header={<PatientBanner slot={slot} />}
-      footer={<SheetBar slotId={slotId} rows={slot.rows} />}
-      {...scrollProps}
-    >
+    <Screen header={<PatientBanner slot={slot} />} footer={<SheetBar slotId={slotId} rows={slot.rows} />}>
       <TitleBar>
         <ActionMenu label={t('brainSheet.sheetActions')} actions={[toChart, giveReport, addRow, saveTemplate]} />
       </TitleBar>
@@ -49,9 +43,7 @@ export function SheetScreen({navigation, route}) {
       <SheetDoses slotId={slotId} doseId={doseId} />
       {slot.drips.length > 0 && (
         <Section title={t('brainSheet.runningDrips')}>
-          <RevealContext value={reveal}>
-            <SteadyDripCards slot={slot} />
-          </RevealContext>
+          <SteadyDripCards slot={slot} />
         </Section>
       )}
       <SheetLinks slot={slot} />

@@ -1,9 +1,10 @@
-import {useState} from 'react';
+import {useContext, useRef, useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useActivity} from '../services/useActivity.js';
 import {Row} from './Layout.js';
 import {TOUCH_TARGET} from './Touchable.js';
+import {ScrollerContext} from './useScroller.js';
 
 // Autocorrect turns one drug into another, and autofill would remember a patient's name.
 const AS_TYPED = {autoCorrect: false, spellCheck: false, autoComplete: 'off', importantForAutofill: 'no'};
@@ -12,12 +13,15 @@ const AS_TYPED = {autoCorrect: false, spellCheck: false, autoComplete: 'off', im
 export function TextBox({start, end, invalid, onChangeText, onFocus, onBlur, ...props}) {
   const {colors, type} = useTheme();
   const noteActivity = useActivity();
+  const scroller = useContext(ScrollerContext);
+  const box = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const restingColor = isFocused ? colors.primary : colors.outline;
   const {fontFamily, fontSize} = type.body;
 
   return (
     <Row
+      ref={box}
       style={[
         styles.box,
         isFocused && styles.focused,
@@ -34,10 +38,12 @@ export function TextBox({start, end, invalid, onChangeText, onFocus, onBlur, ...
         }}
         onFocus={() => {
           setIsFocused(true);
+          scroller?.setFocusedField(box);
           onFocus?.();
         }}
         onBlur={() => {
           setIsFocused(false);
+          scroller?.setFocusedField(null);
           onBlur?.();
         }}
         style={[styles.input, props.multiline && styles.multiline, {fontFamily, fontSize, color: colors.onSurface}]}

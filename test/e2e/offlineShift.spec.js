@@ -59,3 +59,13 @@ test('a swipe deletes a patient, and Undo brings her back', async ({page}) => {
   await tap(page, 'Undo');
   await expect(card).toBeVisible();
 });
+
+test('the dose that she is typing and its result both stay in sight above the keyboard', async ({page}) => {
+  await addPatient(page, {room: '401', weightKg: 80});
+  await tap(page, 'Open calculator', 'Norepinephrine', /4 mg in 250 mL/);
+  await type(page, 'Dose', '0.1');
+  // What a small phone has left once its keyboard is open.
+  await page.setViewportSize({width: 320, height: 300});
+  await expect(field(page, 'Dose')).toBeInViewport({ratio: 1});
+  await expect(shown(page, '30 mL/h')).toBeInViewport({ratio: 1});
+});

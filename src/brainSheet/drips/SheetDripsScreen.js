@@ -14,7 +14,6 @@ import {useSlot} from '../../patients/useSlots.js';
 import {useNow} from '../../services/useNow.js';
 import {describeDripChange, dripChanges} from '../../toChart/dripChanges.js';
 import {DripCards} from './DripCards.js';
-import {RevealContext, useScroller} from './useScrollIntoView.js';
 
 function ChangeLine({change, now}) {
   const {t} = useTranslation();
@@ -32,7 +31,6 @@ export function SheetDripsScreen({route, navigation}) {
   const {t} = useTranslation();
   const {slotId} = route.params;
   const slot = useSlot(slotId);
-  const {scrollProps, reveal} = useScroller();
   const now = useNow(MINUTE_MS);
   const newestFirst = [...dripChanges(slot)].reverse();
 
@@ -45,9 +43,7 @@ export function SheetDripsScreen({route, navigation}) {
         <Column gap={16}>
           <UnitNumbersNotice />
           {slot.drips.length > 0 ? (
-            <RevealContext value={reveal}>
-              <DripCards slot={slot} />
-            </RevealContext>
+            <DripCards slot={slot} />
           ) : (
             <EmptyState icon="iv-bag" title={t('drips.empty.title')} text={t('drips.empty.text')} />
           )}
@@ -65,7 +61,6 @@ export function SheetDripsScreen({route, navigation}) {
           onPress={() => navigation.navigate('SheetDrip', {slotId})}
         />
       }
-      {...scrollProps}
     />
   );
 }
