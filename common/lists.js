@@ -7,3 +7,7 @@ export function moveItem(list, from, to) {
 export function toggleItem(list, item) {
   return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 }
+
+export function inBatches(list, size) {
+  return Array.from({length: Math.ceil(list.length / size)}, (_, at) => list.slice(at * size, (at + 1) * size));
+}

@@ -2,7 +2,7 @@ import {openSignedIn} from './account.js';
 import {tap} from './app.js';
 import {createTestServer, reply} from './server/testServer.js';
 
-export const QUESTIONS = [
+const QUESTIONS = [
   {question: 'Which lab comes first?', choices: ['Lipase', 'Potassium'], correctIndex: 1, rationale: 'It is wasted.'},
   {question: 'Which position helps?', choices: ['Upright', 'Flat'], correctIndex: 0, rationale: 'It eases breathing.'},
 ];

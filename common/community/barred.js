@@ -1,11 +1,11 @@
 import barredWords from '../../json/barredWords.json' with {type: 'json'};
-import {searchable} from './search.js';
+import {plainText} from '../plainText.js';
 
 const RECORD_NUMBER = /\b(mrn|dob|ssn|date of birth|medical record( number)?)\W{0,3}\d|\b\d{3}-\d{2}-\d{4}\b/i;
 
 /** Whole words, so that a surname which holds a barred word passes. "NightNurse" is also read as two. */
 function wordsOf(text) {
-  return searchable(`${text} ${text.replace(/([a-z])([A-Z])/g, '$1 $2')}`).match(/[a-z]+/g) ?? [];
+  return plainText(`${text} ${text.replace(/([a-z])([A-Z])/g, '$1 $2')}`).match(/[a-z]+/g) ?? [];
 }
 
 /** A zod check that refuses the words of one list in barredWords.json. */

@@ -1,10 +1,6 @@
 import {z} from 'zod';
+import {plainText} from '../plainText.js';
 
 export const MOST_SEARCH_LENGTH = 80;
 
-/** Text without its case, accents, or the curly quotes that an iPhone types. */
-export function searchable(text) {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').replace(/[‘’]/g, "'").replace(/[“”]/g, '"').toLowerCase();
-}
-
-export const searchSchema = z.string().trim().max(MOST_SEARCH_LENGTH).transform(searchable);
+export const searchSchema = z.string().trim().max(MOST_SEARCH_LENGTH).transform(plainText);

@@ -1,4 +1,5 @@
 import nameRules from '../../json/study/nameRules.json' with {type: 'json'};
+import {plainText} from '../plainText.js';
 import {isAllowedWord} from './allowlist.js';
 
 export const MAX_TOPIC_LENGTH = 300;
@@ -11,12 +12,7 @@ const GRADED = ['type', 'stage', 'class', 'grade', 'mobitz'];
 const NUMERALS = new Map(Object.entries({1: 'i', 2: 'ii', 3: 'iii', 4: 'iv', 5: 'v', one: 'i', two: 'ii'}));
 
 function wordsOf(text) {
-  const plain = text
-    .replace(/[‘’ʼ`´]/g, "'")
-    .normalize('NFKD')
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .toLowerCase();
-  return plain.match(/[\p{L}\p{N}]+(?:'\p{L}+)*/gu) ?? [];
+  return plainText(text).match(/[\p{L}\p{N}]+(?:'\p{L}+)*/gu) ?? [];
 }
 
 // Initials don't use up a title: "Mr. J. Heart".

@@ -70,7 +70,7 @@ function noiseOf({beats, waves: {p}, pWaves}) {
 }
 
 /** A strip of `rhythm` made from the P wave, QRS, T wave and noise of the `donor` strip. */
-export function rebuildAs(rhythm, donor, random) {
+function rebuildAs(rhythm, donor, random) {
   const strip = surveyStrip(donor);
   const {p, qrs, t} = strip.waves;
   const {ps, beats, teeth = []} = TIMINGS[rhythm](random);

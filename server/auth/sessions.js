@@ -3,9 +3,9 @@ import {DAY_MS} from '../../common/time.js';
 import {extendSession, insertSession, selectSession} from './queries.js';
 
 const TOKEN_BYTES = 32;
-export const SESSION_IDLE_MS = 180 * DAY_MS;
+const SESSION_IDLE_MS = 180 * DAY_MS;
 
-export function hashToken(token) {
+function hashToken(token) {
   return hash('sha256', token, 'buffer');
 }
 

@@ -1,4 +1,4 @@
-import {searchable} from '../../common/community/search.js';
+import {plainText} from '../../common/plainText.js';
 import {BLOCKED_EITHER_WAY} from '../friends/peopleQueries.js';
 
 const PAGE_SIZE = 20;
@@ -46,7 +46,7 @@ export async function selectListing(database, userId, id) {
 
 /** False if the id is another's listing, or a removed one. */
 export async function upsertListing(database, sellerId, {id, title, description, priceCents, category, contact, now}) {
-  const searchText = searchable(`${title} ${description} ${category}`);
+  const searchText = plainText(`${title} ${description} ${category}`);
   const {rowCount} = await database.query(
     `INSERT INTO listings (seller_id, id, title, description, search_text, price_cents, category, contact, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 export const MAX_IMAGE_BYTES = 20_000_000;
-export const MAX_IMAGE_PIXELS = 50_000_000;
+const MAX_IMAGE_PIXELS = 50_000_000;
 
 export const IMAGE_TOO_LARGE = {
   error: 'imageTooLarge',

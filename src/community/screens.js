@@ -2,7 +2,11 @@ export const communityScreens = [
   {name: 'Friends', title: 'friends.title', load: () => require('./friends/FriendsScreen.js').FriendsScreen},
   {name: 'Handle', title: 'community.handle.title', load: () => require('./HandleScreen.js').HandleScreen},
   {name: 'BlockedPeople', title: 'community.blocked.title', load: () => require('./BlockedScreen.js').BlockedScreen},
-  {name: 'CommunityReport', title: 'community.report.title', load: () => require('./ReportScreen.js').ReportScreen},
+  {
+    name: 'CommunityReport',
+    title: 'community.report.title',
+    load: () => require('./CommunityReportScreen.js').CommunityReportScreen,
+  },
   {name: 'CommunityRules', title: 'community.rules.title', load: () => require('./RulesScreen.js').RulesScreen},
   {
     name: 'Marketplace',

@@ -1,12 +1,13 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {inBatches} from '../../common/lists.js';
 
 // The library names all the keys of a call in one SQL statement. Before Android 12, SQLite refuses more than this.
 const MOST_KEYS = 999;
 
-async function inBatches(items, call) {
+async function callInBatches(items, call) {
   const results = [];
-  for (let start = 0; start < items.length; start += MOST_KEYS) {
-    results.push(await call(items.slice(start, start + MOST_KEYS)));
+  for (const batch of inBatches(items, MOST_KEYS)) {
+    results.push(await call(batch));
   }
   return results;
 }
@@ -16,8 +17,8 @@ export function createStorage() {
   const store = createAsyncStorage('penlight');
   return {
     getAllKeys: () => store.getAllKeys(),
-    getMany: async (keys) => Object.assign({}, ...(await inBatches(keys, (batch) => store.getMany(batch)))),
-    setMany: (texts) => inBatches(Object.entries(texts), (batch) => store.setMany(Object.fromEntries(batch))),
-    removeMany: (keys) => inBatches(keys, (batch) => store.removeMany(batch)),
+    getMany: async (keys) => Object.assign({}, ...(await callInBatches(keys, (batch) => store.getMany(batch)))),
+    setMany: (texts) => callInBatches(Object.entries(texts), (batch) => store.setMany(Object.fromEntries(batch))),
+    removeMany: (keys) => callInBatches(keys, (batch) => store.removeMany(batch)),
   };
 }

@@ -1,9 +1,10 @@
+import {plainText} from '../../common/plainText.js';
+
 const TITLES = ['mr', 'mrs', 'ms', 'mx', 'miss', 'dr'];
 
 // Runs of letters and runs of digits, without case or accents, so "Rm412" holds 412 and "José's" holds jose.
 function wordsOf(text) {
-  const plain = text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-  return plain.match(/\p{L}+|\d+/gu) ?? [];
+  return plainText(text).match(/\p{L}+|\d+/gu) ?? [];
 }
 
 /** The whole name and room, each part of the name but a title or an initial, and the room's number. */

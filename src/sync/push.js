@@ -1,3 +1,4 @@
+import {inBatches} from '../../common/lists.js';
 import {MOST_CHANGES_PER_CALL} from '../../common/sync/limits.js';
 import {isUnsent} from '../storage/marks.js';
 import {afterPush, fitsItsKind} from './entries.js';
@@ -7,10 +8,6 @@ import {dataOf, writeOrStop} from './SyncStopped.js';
 const REFUSALS = [400, 409, 413];
 // Retrying every refused edit each time could use up the calls that the server allows, and starve the rest.
 const MOST_RETRIED = 3;
-
-function inBatches(entries, size) {
-  return Array.from({length: Math.ceil(entries.length / size)}, (_, at) => entries.slice(at * size, (at + 1) * size));
-}
 
 /** Gives a function that sends a store's unsent edits, and resolves to how many were refused. Those stay queued. */
 export function createPush(store) {

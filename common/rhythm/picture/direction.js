@@ -17,7 +17,7 @@ function slopesOf(values) {
 }
 
 /** Three signs of a trace that is the right way up, each from -1 to 1. */
-export function uprightSigns(samples) {
+function uprightSigns(samples) {
   const trace = samples.filter((_, index) => index % STRIDE === 0).map(({millivolts}) => millivolts);
   const sharp = withoutDrift(trace, 2 * PER_MM);
   const qrs = smooth(

@@ -12,7 +12,7 @@ import {useSaveAttempt} from '../components/useSaveAttempt.js';
 import {SendButton} from './SendButton.js';
 import {useSend} from './useSend.js';
 
-export function ReportScreen({route}) {
+export function CommunityReportScreen({route}) {
   const {kind, subjectId, name} = route.params;
   const {t} = useTranslation();
   const api = useApi();
