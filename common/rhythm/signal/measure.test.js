@@ -1,15 +1,19 @@
 import fc from 'fast-check';
 import {makeEcg} from '../../../test/ecg.js';
+import {sum} from '../numbers.js';
 import {bazettQtc, NOT_MEASURED} from './measure.js';
 import {readSignal} from './readSignal.js';
 
-/** The largest error in one measurement, over sinus strips drawn with it from `min` to `max`. */
-function worstError(name, min, max) {
-  const errors = fc.sample(fc.integer({min, max}), {seed: 1, numRuns: 25}).map((drawn) => {
+/** The errors in one measurement, over sinus strips drawn with it from `min` to `max`. */
+function errorsIn(name, min, max) {
+  return fc.sample(fc.integer({min, max}), {seed: 1, numRuns: 25}).map((drawn) => {
     const reading = readSignal(makeEcg('sinus', {rateBpm: 62, [name]: drawn}));
     return Math.abs(reading[name] - drawn);
   });
-  return Math.max(...errors);
+}
+
+function worstError(name, min, max) {
+  return Math.max(...errorsIn(name, min, max));
 }
 
 test('the rate is within 1 of the drawn rate', () => {
@@ -22,6 +26,11 @@ test('the PR is within 12 ms, short or long', () => {
 
 test('the QRS is within half a small box, narrow or wide', () => {
   expect(worstError('qrsMs', 70, 170)).toBeLessThanOrEqual(20);
+});
+
+test('the QRS is within 12 ms on average', () => {
+  const errors = errorsIn('qrsMs', 70, 170);
+  expect(sum(errors) / errors.length).toBeLessThanOrEqual(12);
 });
 
 test('the QT is within 20 ms, even when dangerously long', () => {
