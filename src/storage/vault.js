@@ -22,14 +22,25 @@ export function createVault({storage, secrets}) {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(`${NAME}/`));
   }
 
+  // The first record nearly always settles it, so launch doesn't read the whole vault twice.
+  async function opensAny(cipher, places) {
+    for (const place of places) {
+      const texts = await storage.getMany([place]);
+      if (opens(cipher, place, texts[place])) {
+        return true;
+      }
+    }
+    return false;
+  }
+
   async function findCipher() {
     const key = await secrets.get(KEY_NAME);
-    const sealed = Object.entries(await storage.getMany(await sealedKeys()));
-    if (sealed.length === 0) {
+    const places = await sealedKeys();
+    if (places.length === 0) {
       return createCipher(key ?? (await storeNewKey()));
     }
     const cipher = key && createCipher(key);
-    if (!cipher || !sealed.some(([place, text]) => opens(cipher, place, text))) {
+    if (!cipher || !(await opensAny(cipher, places))) {
       throw new StorageError('keyLost');
     }
     return cipher;
