@@ -5,22 +5,20 @@ import {Column} from '../components/Layout.js';
 import {MessageScreen} from '../components/MessageScreen.js';
 import {Notice} from '../components/Notice.js';
 import {Screen} from '../components/Screen.js';
-import {useSnackbar} from '../components/Snackbar.js';
 import {Text} from '../components/Text.js';
 import {TitleBar} from '../components/TitleBar.js';
-import {useRecord, useStores} from '../storage/useStores.js';
+import {useDeleteWithUndo} from '../components/useDeleteWithUndo.js';
+import {useRecord} from '../storage/useStores.js';
 import {CopyLogButton, LogCard} from './LogCard.js';
 
 export function CodeLogScreen({navigation, route}) {
   const {t} = useTranslation();
-  const {codes} = useStores();
-  const showSnackbar = useSnackbar();
+  const deleteWithUndo = useDeleteWithUndo('codes');
   const code = useRecord('codes', route.params.codeId);
 
   async function deleteLog() {
-    if (await codes.remove(code.id)) {
+    if (await deleteWithUndo(code, t('codeCards.log.name'))) {
       navigation.goBack();
-      showSnackbar(t('common.deleted', {name: t('codeCards.log.name')}), {onUndo: () => codes.put(code)});
     }
   }
 

@@ -6,26 +6,18 @@ import {ListRow} from '../../components/ListRow.js';
 import {Notice} from '../../components/Notice.js';
 import {Screen} from '../../components/Screen.js';
 import {Section} from '../../components/Section.js';
-import {useSnackbar} from '../../components/Snackbar.js';
 import {Text} from '../../components/Text.js';
+import {useDeleteWithUndo} from '../../components/useDeleteWithUndo.js';
 import {useShare} from '../../components/useShare.js';
-import {useStores} from '../../storage/useStores.js';
 import {blankPage} from './blankPage.js';
 import {BUILT_IN_TEMPLATES} from './templates.js';
 import {useTemplates} from './useTemplates.js';
 
 function TemplateRow({template}) {
   const {t} = useTranslation();
-  const {templates} = useStores();
-  const showSnackbar = useSnackbar();
+  const deleteWithUndo = useDeleteWithUndo('templates');
   const {sharePdf} = useShare();
-  const {id, name, shiftType, rows, builtIn} = template;
-
-  async function deleteTemplate() {
-    if (await templates.remove(id)) {
-      showSnackbar(t('common.deleted', {name}), {onUndo: () => templates.put(template)});
-    }
-  }
+  const {name, shiftType, rows, builtIn} = template;
 
   return (
     <ListRow
@@ -37,7 +29,11 @@ function TemplateRow({template}) {
       end={
         <Row gap={0}>
           {!builtIn && (
-            <IconButton icon="delete-outline" label={t('common.deleteNamed', {name})} onPress={deleteTemplate} />
+            <IconButton
+              icon="delete-outline"
+              label={t('common.deleteNamed', {name})}
+              onPress={() => deleteWithUndo(template, name)}
+            />
           )}
           <IconButton
             icon="printer-outline"
